@@ -1,0 +1,4 @@
+export interface NativeCheck {
+  name: string;
+  findProblems(projectRoot: string): string[];
+}
