@@ -1,0 +1,30 @@
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { createSuccess } from '../../domain/result';
+import type { PageFetcher } from '../pageFetcher.service';
+import { fetchBytes, type ResourceType } from './fetchBytes';
+
+const HTML_RESOURCE_TYPE: ResourceType = {
+  acceptHeader: 'text/html,application/xhtml+xml,application/xml;q=0.9,*/*;q=0.8',
+  contentTypePattern: /^(text\/html|application\/xhtml\+xml)\b/i,
+};
+
+const CHARSET_PATTERN = /charset=["']?([\w-]+)/i;
+
+function getEncoding(contentType: string): string {
+  const charset = CHARSET_PATTERN.exec(contentType)?.[1] ?? '';
+  return normalizeEncoding(charset) ?? 'utf-8';
+}
+
+export function createPageFetcher(): PageFetcher {
+  return {
+    async fetchPage(pageUrl) {
+      const result = await fetchBytes(pageUrl, HTML_RESOURCE_TYPE);
+      if (!result.ok) {
+        return result;
+      }
+      const { bytes, contentType, url } = result.value;
+      const html = legacyHookDecode(new Uint8Array(bytes), getEncoding(contentType));
+      return createSuccess({ html, url });
+    },
+  };
+}
