@@ -1,0 +1,24 @@
+import { normalizeNumericText } from '../money/normalizeNumericText';
+import { findItemPrices } from '../priceText/findItemPrices';
+import type { ParsedPrice } from '../priceText/findPrices';
+import { getProseLines, type SharedContent } from './splitSharedText';
+
+const SALE_PRICE_LABEL = /\b(?:(?:discount|sale|deal) price|now)(?: only)?:? ?$/i;
+const KANA = /[\u3040-\u30ff]/;
+
+/** Finds the item's price in shared text: the one labelled as a sale price, or else the first. */
+export function findSharedPrice({ text = '', subject = '' }: SharedContent): ParsedPrice | null {
+  const lines = [text, subject].flatMap(getProseLines).map(normalizeNumericText);
+  const prose = lines.join('\n');
+  const prices = findItemPrices(prose);
+  const price =
+    prices.find(({ startIndex }) => SALE_PRICE_LABEL.test(prose.slice(0, startIndex))) ?? prices[0];
+  if (price === undefined) {
+    return null;
+  }
+  const isJapaneseYen = price.candidateCurrencies.includes('JPY') && KANA.test(prose);
+  return {
+    decimalAmount: price.decimalAmount,
+    candidateCurrencies: isJapaneseYen ? ['JPY'] : price.candidateCurrencies,
+  };
+}
