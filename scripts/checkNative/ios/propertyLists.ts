@@ -1,0 +1,34 @@
+import { XMLValidator } from 'fast-xml-parser';
+import plist, { type PlistObject } from 'plist';
+
+import { hasProjectFile, listIosFiles, readProjectFile } from './iosFiles';
+
+const PROPERTY_LIST_EXTENSIONS = ['.plist', '.entitlements', '.xcprivacy'];
+const XML_EXTENSIONS = [...PROPERTY_LIST_EXTENSIONS, '.storyboard', '.xcscheme'];
+
+export function findPropertyListProblems(projectRoot: string): string[] {
+  return listIosFiles(projectRoot, XML_EXTENSIONS).flatMap(filePath => {
+    const xml = readProjectFile(projectRoot, filePath);
+    const validation = XMLValidator.validate(xml);
+    if (validation !== true) {
+      return [`${filePath}:${validation.err.line}: ${validation.err.msg}`];
+    }
+    if (PROPERTY_LIST_EXTENSIONS.some(extension => filePath.endsWith(extension))) {
+      try {
+        plist.parse(xml);
+      } catch (error) {
+        return [`${filePath}: ${String(error)}`];
+      }
+    }
+    return [];
+  });
+}
+
+/** Returns an empty array when the file or its top-level `key` is missing. */
+export function readStringArray(projectRoot: string, filePath: string, key: string): string[] {
+  if (!hasProjectFile(projectRoot, filePath)) {
+    return [];
+  }
+  const value = (plist.parse(readProjectFile(projectRoot, filePath)) as PlistObject)[key];
+  return Array.isArray(value) ? value.map(String) : [];
+}
