@@ -17,44 +17,46 @@ const WORD_LIKE_SYMBOL =
   /^(?:r|rm|rp|rs|ft|fr|tl|s\/|all|amd|bam|bob|cop|cup|dop|gel|mad|mop|pen|sos|top|try)$/i;
 const PRICE_FORMATTED_AMOUNT = /[., ']\d{2,3}$/;
 const LEADING_AMOUNT = new RegExp(`^ ?(?:${AMOUNT_PATTERN.source})`);
+const AMOUNTS = new RegExp(AMOUNT_PATTERN, 'g');
+const LINES_WITH_DIGITS = /^[^\d\n]*\d.*/gm;
 const MAX_AMOUNT_LENGTH = 24;
 
-function isCurrencyUse(symbol: CurrencySymbol, amountText: string, text: string): boolean {
-  const isWholeText = symbol.length + amountText.length === text.length;
+function isCurrencyUse(symbol: CurrencySymbol, amountText: string, line: string): boolean {
+  const isWholeLine = symbol.length + amountText.length === line.length;
   const isLowercase = symbol.text === symbol.text.toLowerCase();
   return (
     !WORD_LIKE_SYMBOL.test(symbol.text) ||
-    (!isLowercase && (isWholeText || PRICE_FORMATTED_AMOUNT.test(amountText)))
+    (!isLowercase && (isWholeLine || PRICE_FORMATTED_AMOUNT.test(amountText)))
   );
 }
 
 /** In "Pack of 2 $19.99" the symbol belongs to the next amount; in "259 € 299 €" it does not. */
-function isPrefixOfNextAmount(text: string, symbolEndIndex: number): boolean {
-  const followingText = text.slice(symbolEndIndex, symbolEndIndex + MAX_AMOUNT_LENGTH);
+function isPrefixOfNextAmount(line: string, symbolEndIndex: number): boolean {
+  const followingText = line.slice(symbolEndIndex, symbolEndIndex + MAX_AMOUNT_LENGTH);
   const nextAmount = LEADING_AMOUNT.exec(followingText)?.[0];
   return (
-    nextAmount !== undefined && findSymbolAfter(text, symbolEndIndex + nextAmount.length) === null
+    nextAmount !== undefined && findSymbolAfter(line, symbolEndIndex + nextAmount.length) === null
   );
 }
 
-function findOwnSuffix(text: string, amountText: string, endIndex: number): CurrencySymbol | null {
-  const suffix = findSymbolAfter(text, endIndex);
-  if (suffix === null || !isCurrencyUse(suffix, amountText, text)) {
+function findOwnSuffix(line: string, amountText: string, endIndex: number): CurrencySymbol | null {
+  const suffix = findSymbolAfter(line, endIndex);
+  if (suffix === null || !isCurrencyUse(suffix, amountText, line)) {
     return null;
   }
   const isOwnSuffix =
     PRICE_FORMATTED_AMOUNT.test(amountText) ||
-    !isPrefixOfNextAmount(text, endIndex + suffix.length);
+    !isPrefixOfNextAmount(line, endIndex + suffix.length);
   return isOwnSuffix ? suffix : null;
 }
 
-function matchPrice(text: string, amount: RegExpMatchArray, minIndex: number): PriceMatch | null {
+function matchPrice(line: string, amount: RegExpMatchArray, minIndex: number): PriceMatch | null {
   const { 0: amountText, index: startIndex = 0 } = amount;
   const endIndex = startIndex + amountText.length;
-  const symbolBefore = findSymbolBefore(text, startIndex, minIndex);
+  const symbolBefore = findSymbolBefore(line, startIndex, minIndex);
   const prefix =
-    symbolBefore && isCurrencyUse(symbolBefore, amountText, text) ? symbolBefore : null;
-  const symbolAfter = findOwnSuffix(text, amountText, endIndex);
+    symbolBefore && isCurrencyUse(symbolBefore, amountText, line) ? symbolBefore : null;
+  const symbolAfter = findOwnSuffix(line, amountText, endIndex);
   // After a prefix, only a code that narrows it is a suffix, as in "$29.95 AUD".
   const suffix =
     !prefix || prefix.currencies.includes(symbolAfter?.text ?? '') ? symbolAfter : null;
@@ -71,14 +73,24 @@ function matchPrice(text: string, amount: RegExpMatchArray, minIndex: number): P
   };
 }
 
-/** Finds every amount beside a currency symbol. `text` is a result of `normalizeNumericText`. */
-export function findPrices(text: string): PriceMatch[] {
+function findLinePrices(line: string): PriceMatch[] {
   const prices: PriceMatch[] = [];
-  for (const amount of text.matchAll(new RegExp(AMOUNT_PATTERN, 'g'))) {
-    const price = matchPrice(text, amount, prices.at(-1)?.endIndex ?? 0);
+  for (const amount of line.matchAll(AMOUNTS)) {
+    const price = matchPrice(line, amount, prices.at(-1)?.endIndex ?? 0);
     if (price !== null) {
       prices.push(price);
     }
   }
   return prices;
+}
+
+/** Finds every amount beside a currency symbol. Each line is a result of `normalizeNumericText`. */
+export function findPrices(text: string): PriceMatch[] {
+  return [...text.matchAll(LINES_WITH_DIGITS)].flatMap(({ 0: line, index: lineIndex }) =>
+    findLinePrices(line).map(price => ({
+      ...price,
+      startIndex: lineIndex + price.startIndex,
+      endIndex: lineIndex + price.endIndex,
+    })),
+  );
 }

@@ -1,5 +1,5 @@
-import { findItemPrices } from './findItemPrices';
 import { findPrices, type ParsedPrice } from './findPrices';
+import { isItemPrice } from './isItemPrice';
 import { normalizePriceText } from './normalizePriceText';
 import { AMOUNT_PATTERN, parseAmountText } from './parseAmountText';
 
@@ -9,7 +9,8 @@ const PERCENTAGE = /[\d.,]{1,5} ?%/g;
 /** Parses text that is known to state a price, with or without a currency symbol. */
 export function parsePriceText(text: string): ParsedPrice | null {
   const priceText = normalizePriceText(text.slice(0, MAX_TEXT_LENGTH));
-  const price = findItemPrices(priceText)[0] ?? findPrices(priceText)[0];
+  const prices = findPrices(priceText);
+  const price = prices.find(match => isItemPrice(match, priceText)) ?? prices[0];
   if (price !== undefined) {
     return { decimalAmount: price.decimalAmount, candidateCurrencies: price.candidateCurrencies };
   }

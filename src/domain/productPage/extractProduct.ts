@@ -1,11 +1,27 @@
-import { parsePriceText } from '../priceText/parsePriceText';
+import type { PageDocument, PageElement } from './document/pageDocument';
 import { parseDocument } from './document/parseDocument';
-import { decodeText, getMetaContent } from './document/queryDocument';
+import { isChallengePage } from './isChallengePage';
+import { hasPricedOffer, type ProductData } from './offers/offer';
 import { parseWebUrl } from './parseWebUrl';
-import { removeShopName } from './removeShopName';
+import { selectPrice } from './price/selectPrice';
+import { selectStructuredOffer } from './price/selectStructuredOffer';
+import { isPurchasable } from './schemaOrg/findMainProducts';
+import { selectImageUrl } from './selectImageUrl';
+import {
+  extractAmazonProduct,
+  findAmazonHeading,
+  isAmazonPage,
+} from './sources/extractAmazonProduct';
+import { extractJsonLdProduct } from './sources/extractJsonLdProduct';
+import { extractMicrodataProduct } from './sources/extractMicrodataProduct';
+import { findMainHeading, isHeadingOf } from './title/findMainHeading';
+import { selectTitle } from './title/selectTitle';
+import { isProductSectionParsed } from './visible/productSection';
 
 export interface ExtractedPrice {
+  /** A string such as `"1299.00"`, with as many decimals as the page gives. */
   decimalAmount: string;
+  /** Null if the page does not settle an ambiguous or missing symbol. */
   currency: string | null;
   confidence: 'high' | 'low';
 }
@@ -16,46 +32,59 @@ export interface ExtractedProduct {
   price: ExtractedPrice | null;
 }
 
-interface JsonLdProduct {
-  '@type'?: unknown;
-  name?: unknown;
-  image?: unknown;
-  offers?: { price?: unknown; priceCurrency?: unknown };
+function findHeading(document: PageDocument): PageElement | null {
+  return isAmazonPage(document) ? findAmazonHeading(document) : findMainHeading(document);
 }
 
-function parseJsonLd(script: string): JsonLdProduct | null {
-  try {
-    return JSON.parse(script);
-  } catch {
-    return null;
+function extractPrimaryProduct(
+  document: PageDocument,
+  heading: PageElement | null,
+): ProductData | null {
+  return isAmazonPage(document)
+    ? extractAmazonProduct(document)
+    : extractJsonLdProduct(document, heading);
+}
+
+/** The rest of a page adds nothing once the primary source and the text beside the heading are in. */
+function isProductSettled(document: PageDocument): boolean {
+  if (!isAmazonPage(document) && !document.jsonLdNodes.some(isPurchasable)) {
+    return false;
   }
-}
-
-function readString(value: unknown): string | null {
-  return typeof value === 'string' || typeof value === 'number' ? String(value) : null;
-}
-
-/** Reads the title, image and price of the main product on a page. */
-export async function extractProduct(html: string, pageUrl: string): Promise<ExtractedProduct> {
-  const url = parseWebUrl(pageUrl);
-  const document = await parseDocument(html, url, () => false);
-  const product = document.jsonLdScripts.map(parseJsonLd).find(n => n?.['@type'] === 'Product');
-  const pageTitle = getMetaContent(document, 'og:title') ?? decodeText(document.rawTitle);
-  const image = readString(product?.image) ?? getMetaContent(document, 'og:image');
-  const price = parsePriceText(
-    readString(product?.offers?.price) ?? getMetaContent(document, 'product:price:amount') ?? '',
+  const heading = findHeading(document);
+  if (heading === null || !isProductSectionParsed(document, heading)) {
+    return false;
+  }
+  const product = extractPrimaryProduct(document, heading);
+  return (
+    product !== null &&
+    product.imageAddresses.length > 0 &&
+    hasPricedOffer(product.offers) &&
+    isHeadingOf(document, heading, product.name ?? '')
   );
-  const currency =
-    readString(product?.offers?.priceCurrency) ??
-    getMetaContent(document, 'product:price:currency');
-  return {
-    title:
-      readString(product?.name) ??
-      (removeShopName(pageTitle, { hostname: url?.hostname ?? '' }) || null),
-    imageUrl: image === null ? null : (parseWebUrl(image, url?.href)?.href ?? null),
-    price:
-      price && Number(price.decimalAmount) > 0
-        ? { decimalAmount: price.decimalAmount, currency, confidence: 'high' }
-        : null,
-  };
+}
+
+function readProduct(document: PageDocument): ExtractedProduct {
+  const heading = findHeading(document);
+  const products = [
+    extractPrimaryProduct(document, heading),
+    extractMicrodataProduct(document, heading),
+  ].filter(product => product !== null);
+  const selection = selectStructuredOffer(document, products);
+  if (selection === null && isChallengePage(document)) {
+    return { title: null, imageUrl: null, price: null };
+  }
+  const price = selectPrice({ document, heading, products, selection });
+  // A product that an article or a listing only mentions supplies no title and no image.
+  const mainProducts = products.filter(product => product.isPageSubject || price !== null);
+  const title = selectTitle(document, heading, mainProducts.flatMap(({ name }) => name || [])[0]);
+  const imageAddresses = [
+    selection?.imageAddress ?? [],
+    ...mainProducts.map(product => product.imageAddresses),
+  ].flat();
+  return { title, imageUrl: selectImageUrl(document, imageAddresses, title), price };
+}
+
+/** Reads the title, image and price of a page's main product, yielding to the UI between chunks. */
+export async function extractProduct(html: string, pageUrl: string): Promise<ExtractedProduct> {
+  return readProduct(await parseDocument(html, parseWebUrl(pageUrl), isProductSettled));
 }

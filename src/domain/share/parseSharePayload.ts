@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../hold/hold';
 import { parseWebUrl } from '../productPage/parseWebUrl';
-import { removeShopName } from '../productPage/removeShopName';
+import { removeShopName } from '../productPage/title/removeShopName';
 import { collapseWhitespace } from '../text/collapseWhitespace';
 import { truncateText } from '../text/truncateText';
 import { findSharedPrice } from './findSharedPrice';

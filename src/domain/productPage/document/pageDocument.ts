@@ -1,3 +1,5 @@
+import type { JsonObject } from './json';
+
 export interface PageElement {
   name: string;
   /** Values still contain their character references; `getAttribute` decodes them. */
@@ -24,10 +26,13 @@ export interface PageDocument {
   /** The first `<meta>` of each lowercase name or property, and the first `<link>` of each rel. */
   metadataElements: Map<string, PageElement>;
   elementsById: Map<string, PageElement>;
+  /** `<h1>` and `<h2>` elements. */
   headings: PageElement[];
+  forms: PageElement[];
   images: PageElement[];
   microdataElements: PageElement[];
   textNodes: TextNode[];
-  jsonLdScripts: string[];
-  otherScripts: string[];
+  jsonLdNodes: JsonObject[];
+  /** Inline scripts that mention a currency. */
+  currencyScripts: string[];
 }

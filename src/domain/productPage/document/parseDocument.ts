@@ -20,11 +20,12 @@ export async function parseDocument(
     metadataElements: new Map(),
     elementsById: new Map(),
     headings: [],
+    forms: [],
     images: [],
     microdataElements: [],
     textNodes: [],
-    jsonLdScripts: [],
-    otherScripts: [],
+    jsonLdNodes: [],
+    currencyScripts: [],
   };
   // Without entity decoding the tokenizer skips text natively. The few strings used are decoded later.
   const parser = new Parser(createDocumentHandler(document), {

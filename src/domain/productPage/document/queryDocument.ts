@@ -48,3 +48,12 @@ export function findClosest(
   }
   return null;
 }
+
+/** Compares text ranges, which takes constant time. `element` must contain text. */
+export function containsElement(ancestor: PageElement, element: PageElement | null): boolean {
+  return (
+    element !== null &&
+    ancestor.textStartIndex <= element.textStartIndex &&
+    (ancestor.textEndIndex ?? Infinity) >= (element.textEndIndex ?? Infinity)
+  );
+}

@@ -1,4 +1,4 @@
-import { findPrices, type PriceMatch } from './findPrices';
+import type { PriceMatch } from './findPrices';
 
 const LABEL_LENGTH = 40;
 
@@ -11,7 +11,8 @@ const PRECEDING_LABELS = {
   shipping:
     /(?<!free )\b(?:shipping|delivery|postage|versand|versandkosten|livraison|env[ií]o|frete|spedizione)(?: costs?| fee| from)?|\+/,
   orderThreshold: /\b(?:over|above|under|spend|orders? of|orders? from)/,
-  installment: /\b(?:payments|instal?lments|cuotas|raten) (?:of|de|von|à)|\b\d{1,2} ?x(?: de)?/,
+  installment:
+    /\b(?:payments|instal?lments|cuotas|raten) (?:of|starting at|de|von|à)|\b\d{1,2} ?x(?: de)?/,
 };
 
 /** Labels after an amount that is not what the item costs now. */
@@ -30,18 +31,18 @@ function joinPatterns(patterns: Record<string, RegExp>): string {
     .join('|');
 }
 
-const PRECEDING_LABEL = new RegExp(`(?:${joinPatterns(PRECEDING_LABELS)})[\\s.:*]*$`, 'i');
+const PRECEDING_LABEL = new RegExp(`(?:${joinPatterns(PRECEDING_LABELS)})[ .*]*(?::\\s?)?$`, 'i');
 const FOLLOWING_LABEL = new RegExp(`^ ?(?:${joinPatterns(FOLLOWING_LABELS)})`, 'i');
 
 /**
- * Finds the prices in normalized `text` that can be the current price of an item: not zero, and not
- * labelled as a former price, a saving, shipping, an installment or a unit price.
+ * Returns whether `price` in `text` can be the current price of an item: not zero, and not labelled
+ * as a former price, a saving, shipping, an installment or a unit price.
  */
-export function findItemPrices(text: string): PriceMatch[] {
-  return findPrices(text).filter(
-    ({ decimalAmount, startIndex, endIndex }) =>
-      Number(decimalAmount) > 0 &&
-      !PRECEDING_LABEL.test(text.slice(Math.max(0, startIndex - LABEL_LENGTH), startIndex)) &&
-      !FOLLOWING_LABEL.test(text.slice(endIndex, endIndex + LABEL_LENGTH)),
+export function isItemPrice(price: PriceMatch, text: string): boolean {
+  const { decimalAmount, startIndex, endIndex } = price;
+  return (
+    Number(decimalAmount) > 0 &&
+    !PRECEDING_LABEL.test(text.slice(Math.max(0, startIndex - LABEL_LENGTH), startIndex)) &&
+    !FOLLOWING_LABEL.test(text.slice(endIndex, endIndex + LABEL_LENGTH))
   );
 }

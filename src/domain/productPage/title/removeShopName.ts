@@ -16,7 +16,7 @@ function normalizeName(name: string): string {
     .replace(/[\u0300-\u036f]|[\s!-/:-@®™’]/g, '');
 }
 
-function isShopName(segment: string, { hostname, siteName }: Shop): boolean {
+export function isShopName(segment: string, { hostname, siteName }: Shop): boolean {
   const name = normalizeName(segment);
   const shopNames = [...hostname.split('.'), hostname, siteName ?? ''];
   return name !== '' && shopNames.some(shopName => normalizeName(shopName) === name);

@@ -1,0 +1,35 @@
+import type { ParsedPrice } from '../../priceText/findPrices';
+
+export interface PriceCandidate extends ParsedPrice {
+  confidence: 'high' | 'low';
+}
+
+/** One variant or one seller's offer, as any source states it. */
+export interface Offer {
+  price: PriceCandidate | null;
+  isAvailable: boolean;
+  /** The offers with the highest score are the ones that the page's URL selects. */
+  selectionScore: number;
+  imageAddress?: string;
+}
+
+/** What one source says about the main product. */
+export interface ProductData {
+  /** False if the page's URL and titles point to something else. */
+  isPageSubject: boolean;
+  name: string | null;
+  imageAddresses: string[];
+  offers: Offer[];
+}
+
+export function hasSameAmount(first: ParsedPrice, second: ParsedPrice): boolean {
+  return Math.abs(Number(first.decimalAmount) - Number(second.decimalAmount)) < 0.005;
+}
+
+export function hasPricedOffer(offers: Offer[]): boolean {
+  return offers.some(offer => offer.price !== null);
+}
+
+export function withLowConfidence(price: ParsedPrice): PriceCandidate {
+  return { ...price, confidence: 'low' };
+}

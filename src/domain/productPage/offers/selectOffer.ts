@@ -1,0 +1,42 @@
+import { hasSameAmount, withLowConfidence, type Offer, type PriceCandidate } from './offer';
+
+export interface OfferSelection {
+  price: PriceCandidate;
+  /** The prices of the offers that the URL leaves open, `price` included. */
+  possiblePrices: PriceCandidate[];
+  isVariantSelected: boolean;
+  offerCount: number;
+  imageAddress?: string;
+}
+
+/**
+ * Takes the lowest price among the in-stock offers that the URL selects. Confidence is high only if
+ * they have one price, so that a change of stock is never reported as a price drop.
+ */
+export function selectOffer(offers: Offer[]): OfferSelection | null {
+  const maxScore = Math.max(...offers.map(offer => offer.selectionScore));
+  const selectedOffers = offers.filter(offer => offer.selectionScore === maxScore);
+  const inStockOffers = selectedOffers.filter(offer => offer.isAvailable && offer.price !== null);
+  const isInStock = inStockOffers.length > 0;
+  const possiblePrices = (isInStock ? inStockOffers : selectedOffers).flatMap(
+    offer => offer.price ?? [],
+  );
+  // A shop that lists an offer for each market puts the page's own currency first.
+  const currency = possiblePrices[0]?.candidateCurrencies[0];
+  const comparablePrices = possiblePrices
+    .filter(({ candidateCurrencies: [code = currency] }) => code === currency)
+    .sort((first, second) => Number(first.decimalAmount) - Number(second.decimalAmount));
+  const [lowestPrice] = comparablePrices;
+  if (lowestPrice === undefined) {
+    return null;
+  }
+  const hasOnePrice = comparablePrices.every(price => hasSameAmount(price, lowestPrice));
+  const isVariantSelected = selectedOffers.length < offers.length;
+  return {
+    price: isInStock && hasOnePrice ? lowestPrice : withLowConfidence(lowestPrice),
+    possiblePrices,
+    isVariantSelected,
+    offerCount: offers.length,
+    imageAddress: isVariantSelected ? selectedOffers[0]?.imageAddress : undefined,
+  };
+}

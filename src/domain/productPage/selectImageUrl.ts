@@ -1,0 +1,50 @@
+import type { PageDocument } from './document/pageDocument';
+import { getAttribute, getMetaContent } from './document/queryDocument';
+import { parseWebUrl } from './parseWebUrl';
+import { getSimilarity, splitWords } from './title/compareWords';
+
+const META_NAMES = ['og:image:secure_url', 'og:image', 'twitter:image', 'twitter:image:src'];
+/** A lazily loaded image has a placeholder in `src`. */
+const SOURCE_ATTRIBUTES = ['data-src', 'data-lazy-src', 'data-original', 'src', 'srcset'];
+const MIN_ALT_SIMILARITY = 0.6;
+
+/** Vector images, placeholders, the shop's logo, and a scheme that a template put before a path. */
+const UNUSABLE_ADDRESS =
+  /\.svg(?:$|\?)|(?:placeholder|no[-_]?image)[^/]*$|\/logo(?:[-_@]?[\dx]+)?\.\w+(?:$|\?)|^https?:(?!\/\/)/i;
+
+function findUsableUrl(document: PageDocument, addresses: (string | null)[]): string | null {
+  for (const address of addresses) {
+    if (address && !UNUSABLE_ADDRESS.test(address)) {
+      const url = parseWebUrl(address.replaceAll('&amp;', '&'), document.url?.href);
+      if (url !== null) {
+        return url.href;
+      }
+    }
+  }
+  return null;
+}
+
+function findAddressesByAltText(document: PageDocument, title: string): (string | null)[] {
+  const titles = [splitWords(title)];
+  const image = document.images.find(
+    element =>
+      getSimilarity(splitWords(getAttribute(element, 'alt') ?? ''), titles) >= MIN_ALT_SIMILARITY,
+  );
+  return SOURCE_ATTRIBUTES.map(
+    name => getAttribute(image, name)?.replace(/ [\d.]+[wx]\b[^]*/, '') ?? null,
+  );
+}
+
+/** Takes the product's own image, else the page's preview image, else one described by `title`. */
+export function selectImageUrl(
+  document: PageDocument,
+  productAddresses: string[],
+  title: string | null,
+): string | null {
+  const declaredUrl = findUsableUrl(document, [
+    ...productAddresses,
+    ...META_NAMES.map(name => getMetaContent(document, name)),
+    getAttribute(document.metadataElements.get('image_src'), 'href'),
+  ]);
+  return declaredUrl ?? findUsableUrl(document, findAddressesByAltText(document, title ?? ''));
+}

@@ -1,0 +1,50 @@
+import type { JsonObject } from '../document/json';
+import type { PageDocument, PageElement } from '../document/pageDocument';
+import { containsElement } from '../document/queryDocument';
+import type { ProductData } from '../offers/offer';
+import { findMatchingProducts, findSoleProduct } from '../schemaOrg/findMainProducts';
+import { readMicrodataItems } from '../schemaOrg/readMicrodataItems';
+import { readSchemaProduct } from '../schemaOrg/readSchemaProduct';
+import { hasType, isProductNode } from '../schemaOrg/schemaNode';
+
+const OFFER_TYPE = /\b(?:aggregate)?offer$/i;
+
+function findProducts(
+  items: Map<PageElement, JsonObject>,
+  document: PageDocument,
+  heading: PageElement | null,
+): JsonObject[] {
+  const graph = [...items.values()];
+  const enclosingProduct = [...items]
+    .filter(([element, item]) => isProductNode(item) && containsElement(element, heading))
+    .pop()?.[1];
+  if (enclosingProduct !== undefined) {
+    // The heading supplies the title: a wide scope also collects the names of brands and breadcrumbs.
+    return [{ ...enclosingProduct, name: null }];
+  }
+  const matchingProducts = findMatchingProducts(graph, document, heading);
+  // Beside a heading that names something else, even a sole item is a related product.
+  return matchingProducts.length > 0 || heading !== null
+    ? matchingProducts
+    : findSoleProduct(graph);
+}
+
+/** Unbalanced tags often end a product's scope before its offer. */
+function findDetachedOffer(graph: JsonObject[]): JsonObject | undefined {
+  const offers = graph.filter(item => hasType(item, OFFER_TYPE));
+  const isDetached = offers.length === 1 && graph.every(item => item.offers === undefined);
+  return isDetached ? offers[0] : undefined;
+}
+
+export function extractMicrodataProduct(
+  document: PageDocument,
+  heading: PageElement | null,
+): ProductData | null {
+  const items = readMicrodataItems(document);
+  if (items.size === 0) {
+    return null;
+  }
+  const products = findProducts(items, document, heading);
+  const offers = findDetachedOffer([...items.values()]);
+  return readSchemaProduct(offers ? [{ ...products[0], offers }] : products, [], document.url);
+}
