@@ -1,0 +1,27 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android uses only the alpha channel of a themed icon. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="66"
+    android:viewportHeight="66">
+    <group
+        android:translateX="17"
+        android:translateY="17">
+        <path
+            android:pathData="@string/brand_mark_track_path"
+            android:strokeAlpha="0.3"
+            android:strokeColor="#FFFFFF"
+            android:strokeWidth="4" />
+        <path
+            android:pathData="@string/brand_mark_arc_path"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="4" />
+        <path
+            android:pathData="@string/brand_mark_pause_path"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="3" />
+    </group>
+</vector>
