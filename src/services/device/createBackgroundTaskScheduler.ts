@@ -1,7 +1,8 @@
 import BackgroundFetch from 'react-native-background-fetch';
+import { ignoreError } from '../../libs/utils/ignoreError';
 import type { BackgroundTaskScheduler } from '../backgroundTask.service';
 
-/** Shorter than the 12 hours between a hold's price checks, because the system defers and skips runs. */
+/** Shorter than the 12 hours between price checks, because the system defers and skips runs. */
 const MINIMUM_INTERVAL_MINUTES = 3 * 60;
 
 export function createBackgroundTaskScheduler(): BackgroundTaskScheduler {
@@ -16,6 +17,7 @@ export function createBackgroundTaskScheduler(): BackgroundTaskScheduler {
       BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
         timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
       );
+      // iOS rejects when Background App Refresh is off. Prices are still checked on foreground.
       BackgroundFetch.configure(
         {
           minimumFetchInterval: MINIMUM_INTERVAL_MINUTES,
@@ -26,9 +28,7 @@ export function createBackgroundTaskScheduler(): BackgroundTaskScheduler {
         },
         runTask,
         taskId => BackgroundFetch.finish(taskId),
-      ).catch(() => {
-        // iOS rejects when Background App Refresh is off. Prices are still checked on foreground.
-      });
+      ).catch(ignoreError);
     },
   };
 }

@@ -81,6 +81,14 @@ describe('scheduling', () => {
     await expect(scheduleNotification({}, 1000)).rejects.toThrow('must be in the future');
   });
 
+  test('cancels both the scheduled and the delivered notification', async () => {
+    const cancelNotification = jest.spyOn(notifee, 'cancelNotification').mockResolvedValue();
+
+    await createNotifier().cancel('reminder-1');
+
+    expect(cancelNotification).toHaveBeenCalledWith('reminder-1');
+  });
+
   test('lists only delivered notifications that belong to a hold', async () => {
     const notifier = createNotifier();
     await notifier.displayNotification(REMINDER);
@@ -137,9 +145,9 @@ describe('cold start', () => {
   });
 
   test.each([
-    ['the same delivery', FUTURE_MS, 1],
-    ['a later delivery with the same id', FUTURE_MS + 1000, 2],
-  ])('counts a following tap event of %s correctly', async (_, atMs, expectedCount) => {
+    ['ignores a tap event of the same delivery', FUTURE_MS, 1],
+    ['reports a tap event of a later delivery with the same id', FUTURE_MS + 1000, 2],
+  ])('after the initial notification, %s', async (_, atMs, expectedCount) => {
     const { notification } = await scheduleNotification();
     const { notification: tappedNotification } = await scheduleNotification({}, atMs);
     const listener = await launchWithInitialNotification({ notification, pressAction });

@@ -13,11 +13,11 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 import { SECOND_MS } from '../../domain/time/duration';
 import { i18n } from '../../libs/i18n/i18n';
+import { LIGHT_COLORS } from '../../libs/theme/colors';
 import type { LocalNotification, NotificationEvent, Notifier } from '../notifier.service';
 import type { PermissionStatus } from '../permissionStatus';
 import { createBufferedEmitter } from './createBufferedEmitter';
 
-const ACCENT_COLOR = '#DD6B0A';
 /** Notifee launches the main activity only for a press action with this id. */
 const OPEN_ACTION_ID = 'default';
 const SKIP_ACTION_ID = 'skip';
@@ -91,7 +91,7 @@ function buildNotification(notification: LocalNotification, deliveryMs: number):
     android: {
       channelId: isSilent ? `${kind}Silent` : kind,
       smallIcon: 'ic_notification',
-      color: ACCENT_COLOR,
+      color: LIGHT_COLORS.accent,
       pressAction: { id: OPEN_ACTION_ID },
       actions: kind === 'cooldownEnd' ? [skipAction] : [],
       ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
