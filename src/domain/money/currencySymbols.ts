@@ -46,6 +46,7 @@ const CODES_BY_SYMBOL = new Map(
     '₴': 'UAH',
     грн: 'UAH',
     '₸': 'KZT',
+    тг: 'KZT',
     '₾': 'GEL',
     '₼': 'AZN',
     '₺': 'TRY',

@@ -1,5 +1,5 @@
 import { findPrices, type ParsedPrice } from './findPrices';
-import { isItemPrice } from './isItemPrice';
+import { getPriceRole } from './getPriceRole';
 import { normalizePriceText } from './normalizePriceText';
 import { AMOUNT_PATTERN, parseAmountText } from './parseAmountText';
 
@@ -10,7 +10,7 @@ const PERCENTAGE = /[\d.,]{1,5} ?%/g;
 export function parsePriceText(text: string): ParsedPrice | null {
   const priceText = normalizePriceText(text.slice(0, MAX_TEXT_LENGTH));
   const prices = findPrices(priceText);
-  const price = prices.find(match => isItemPrice(match, priceText)) ?? prices[0];
+  const price = prices.find(match => getPriceRole(match, priceText) === 'current') ?? prices[0];
   if (price !== undefined) {
     return { decimalAmount: price.decimalAmount, candidateCurrencies: price.candidateCurrencies };
   }

@@ -11,6 +11,10 @@ const LISTING_PATH = /\/(?:collections?|(?:product-)?(?:category|tag)|categories
 const ARTICLE_SCHEMA_TYPE = /(?:Article|Posting)$/i;
 const ARTICLE_PATH = /\/(?:blogs?|news|20\d\d\/\d\d)\//i;
 
+export function hasProductOpenGraphType(document: PageDocument): boolean {
+  return PRODUCT_OPEN_GRAPH_TYPE.test(getMetaContent(document, 'og:type') ?? '');
+}
+
 /** Classifies a page by what it declares about itself and by its path. */
 export function classifyPage(document: PageDocument): PageType {
   const openGraphType = getMetaContent(document, 'og:type') ?? '';
@@ -18,7 +22,7 @@ export function classifyPage(document: PageDocument): PageType {
   const declaresType = (type: RegExp): boolean =>
     document.jsonLdNodes.some(node => hasType(node, type));
 
-  if (PRODUCT_OPEN_GRAPH_TYPE.test(openGraphType)) {
+  if (hasProductOpenGraphType(document)) {
     return 'product';
   }
   if (openGraphType === 'product.group' || declaresType(LISTING_SCHEMA_TYPE)) {

@@ -74,14 +74,14 @@ function readProduct(document: PageDocument): ExtractedProduct {
     return { title: null, imageUrl: null, price: null };
   }
   const price = selectPrice({ document, heading, products, selection });
-  // A product that an article or a listing only mentions supplies no title and no image.
-  const mainProducts = products.filter(product => product.isPageSubject || price !== null);
-  const title = selectTitle(document, heading, mainProducts.flatMap(({ name }) => name || [])[0]);
-  const imageAddresses = [
-    selection?.imageAddress ?? [],
-    ...mainProducts.map(product => product.imageAddresses),
-  ].flat();
-  return { title, imageUrl: selectImageUrl(document, imageAddresses, title), price };
+  const [productName] = products.flatMap(({ name }) => name || []);
+  const title = selectTitle(document, heading, productName, price !== null);
+  const imageUrl = selectImageUrl(document, {
+    variantAddress: selection?.imageAddress,
+    productAddresses: products.flatMap(product => product.imageAddresses),
+    title,
+  });
+  return { title, imageUrl, price };
 }
 
 /** Reads the title, image and price of a page's main product, yielding to the UI between chunks. */

@@ -1,6 +1,6 @@
 import { normalizeNumericText } from '../money/normalizeNumericText';
 import { findPrices, type ParsedPrice } from '../priceText/findPrices';
-import { isItemPrice } from '../priceText/isItemPrice';
+import { getPriceRole } from '../priceText/getPriceRole';
 import { getProseLines, type SharedContent } from './splitSharedText';
 
 const SALE_PRICE_LABEL = /\b(?:(?:discount|sale|deal) price|now)(?: only)?:? ?$/i;
@@ -10,7 +10,7 @@ const KANA = /[\u3040-\u30ff]/;
 export function findSharedPrice({ text = '', subject = '' }: SharedContent): ParsedPrice | null {
   const lines = [text, subject].flatMap(getProseLines).map(normalizeNumericText);
   const prose = lines.join('\n');
-  const prices = findPrices(prose).filter(match => isItemPrice(match, prose));
+  const prices = findPrices(prose).filter(match => getPriceRole(match, prose) === 'current');
   const price =
     prices.find(({ startIndex }) => SALE_PRICE_LABEL.test(prose.slice(0, startIndex))) ?? prices[0];
   if (price === undefined) {

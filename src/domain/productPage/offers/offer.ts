@@ -15,8 +15,6 @@ export interface Offer {
 
 /** What one source says about the main product. */
 export interface ProductData {
-  /** False if the page's URL and titles point to something else. */
-  isPageSubject: boolean;
   name: string | null;
   imageAddresses: string[];
   offers: Offer[];

@@ -20,7 +20,10 @@ function canShareCurrency(first: ParsedPrice, second: ParsedPrice): boolean {
 
 function isDisplayedAsCurrent(statedPrice: ParsedPrice, visible: VisiblePrice): boolean {
   return visible.displayedPrices.some(
-    price => price.role !== 'former' && hasSameAmount(price, statedPrice),
+    price =>
+      price.role !== 'former' &&
+      hasSameAmount(price, statedPrice) &&
+      canShareCurrency(statedPrice, price),
   );
 }
 
@@ -28,7 +31,10 @@ function isDisplayedAsFormer(statedPrice: ParsedPrice, visible: VisiblePrice): b
   return (
     Number(visible.price.decimalAmount) < Number(statedPrice.decimalAmount) &&
     visible.displayedPrices.some(
-      price => hasSameAmount(price, statedPrice) && areNeighbors(price, visible.price),
+      price =>
+        price.role === 'former' &&
+        hasSameAmount(price, statedPrice) &&
+        areNeighbors(price, visible.price),
     )
   );
 }
@@ -47,6 +53,13 @@ function isHeadlinePrice(visible: VisiblePrice): boolean {
   );
 }
 
+function isOverriddenOnPage(statedPrice: ParsedPrice, visible: VisiblePrice): boolean {
+  return (
+    !isDisplayedAsCurrent(statedPrice, visible) &&
+    (isPriceBeforeTax(statedPrice, visible) || isHeadlinePrice(visible))
+  );
+}
+
 /**
  * Checks structured data against what the shopper sees. Structured data often omits tax or a
  * running sale; the visible price then replaces it, with low confidence.
@@ -60,12 +73,11 @@ export function reconcilePrices(selection: OfferSelection, visible: VisiblePrice
   if (displayedOffer !== undefined) {
     return withLowConfidence(displayedOffer);
   }
-  if (!canShareCurrency(price, visible.price) || isDisplayedAsCurrent(price, visible)) {
-    return price;
-  }
   // Many shops render the default variant and switch to the selected one by script.
   const isContradicted =
     isDisplayedAsFormer(price, visible) ||
-    (!isVariantSelected && (isPriceBeforeTax(price, visible) || isHeadlinePrice(visible)));
-  return isContradicted ? withLowConfidence(visible.price) : price;
+    (!isVariantSelected && isOverriddenOnPage(price, visible));
+  return isContradicted && canShareCurrency(price, visible.price)
+    ? withLowConfidence(visible.price)
+    : price;
 }

@@ -21,19 +21,24 @@ interface PriceEvidence {
   selection: OfferSelection | null;
 }
 
+/** On a page that declares no product, a price more text segments from the heading is a teaser's. */
+const MAX_UNDECLARED_PRICE_DISTANCE = 50;
+
+function isCaptionOfHeading({ price }: VisiblePrice): boolean {
+  return price.segmentIndex <= 1 && (price.precedingText + price.followingText).trim() === '';
+}
+
 function canAddToCart({ document, heading }: PriceEvidence): boolean {
   return heading !== null && hasCartButton(getProductSection(document, heading));
 }
 
 /** Shops also nest products under category paths, and plugins mark product pages as articles. */
 function isOfferForPage(evidence: PriceEvidence, pageType: PageType): boolean {
-  const { products, selection } = evidence;
-  const isPageSubject = products.some(product => product.isPageSubject);
   switch (pageType) {
     case 'article':
-      return isPageSubject && canAddToCart(evidence);
+      return evidence.products.length > 0 && canAddToCart(evidence);
     case 'listing':
-      return isPageSubject && selection?.price.confidence === 'high';
+      return evidence.products.length > 0 && evidence.selection?.price.confidence === 'high';
     default:
       return true;
   }
@@ -52,12 +57,14 @@ function isVisiblePriceForPage(
   if (pageType === 'article' || pageType === 'listing' || isDeclaredUnavailable(evidence)) {
     return false;
   }
-  if (evidence.products.some(product => product.isPageSubject)) {
+  if (evidence.products.length > 0) {
     return true;
   }
+  const { element, segmentIndex } = visible.price;
   const isForSale =
-    pageType === 'product' || isMarkedAsPrice(visible.price.element) || canAddToCart(evidence);
-  return isForSale && !isInProductGrid(visible);
+    segmentIndex <= MAX_UNDECLARED_PRICE_DISTANCE &&
+    (isMarkedAsPrice(element) || canAddToCart(evidence) || isCaptionOfHeading(visible));
+  return (pageType === 'product' || isForSale) && !isInProductGrid(visible);
 }
 
 function selectCandidate(
@@ -65,7 +72,9 @@ function selectCandidate(
   visible: VisiblePrice | null,
 ): PriceCandidate | null {
   const { document, selection } = evidence;
-  const pageType = classifyPage(document);
+  const declaredType = classifyPage(document);
+  const pageType =
+    declaredType === 'unknown' && visible?.followsListingControls ? 'listing' : declaredType;
   if (selection !== null && isOfferForPage(evidence, pageType)) {
     return visible === null ? selection.price : reconcilePrices(selection, visible);
   }

@@ -2,41 +2,63 @@ import { readObjects, readString, type JsonObject } from '../document/json';
 import type { PageDocument, PageElement } from '../document/pageDocument';
 import { getText } from '../document/queryDocument';
 import { createAddressScorer } from './createAddressScorer';
-import { getCoverage, getSimilarity, splitWords } from '../title/compareWords';
+import { getCoverage, getSimilarity, splitWords, type WordSet } from '../title/compareWords';
 import { getPageTitles } from '../title/getPageTitles';
 import { isProductNode, readName } from './schemaNode';
 
 /** The share of a product's name that a page title must contain to be about that product. */
 const MIN_NAME_COVERAGE = 0.75;
+const MIN_SOLE_NAME_SIMILARITY = 0.25;
 
 /** Tickets, books and courses have offers without being of the type `Product`. */
 export function isPurchasable(node: JsonObject): boolean {
   return node.offers !== undefined || isProductNode(node);
 }
 
-/** Returns the nodes that best match the page's URL and titles. Several nodes are variants. */
-export function findMatchingProducts(
+function findMatchingProducts(
+  products: JsonObject[],
+  titles: WordSet[],
+  pageUrl: URL | null,
+): JsonObject[] {
+  const scoreAddress = createAddressScorer(pageUrl);
+  const matches = products.map(product => {
+    const name = readName(product);
+    const words = splitWords(name ?? '');
+    const matchingTitles = titles.filter(title => getCoverage(words, title) >= MIN_NAME_COVERAGE);
+    const address = readString(product.url ?? readObjects(product.offers)[0]?.url);
+    const isAtPageUrl = isProductNode(product) && scoreAddress(address) > 0;
+    return { product, name, score: Number(isAtPageUrl) + getSimilarity(words, matchingTitles) };
+  });
+  const maxScore = Math.max(...matches.map(({ score }) => score));
+  // A review widget repeats the product without its offers, and may be the better match.
+  const bestNames = new Set(
+    matches.filter(({ score }) => score === maxScore).map(({ name }) => name),
+  );
+  return matches
+    .filter(({ name, score }) => score > 0 && bestNames.has(name))
+    .map(({ product }) => product);
+}
+
+/** Returns the nodes that describe the page's main product. Several nodes are its variants. */
+export function findMainProducts(
   graph: JsonObject[],
   document: PageDocument,
   heading: PageElement | null,
 ): JsonObject[] {
-  const products = graph.filter(isPurchasable);
+  const purchasableNodes = graph.filter(isPurchasable);
+  if (purchasableNodes.length === 0) {
+    return [];
+  }
   const headingText = heading === null ? '' : getText(document, heading);
   const titles = [...getPageTitles(document), headingText].map(splitWords);
-  const scoreAddress = createAddressScorer(document.url);
-  const scores = products.map(product => {
-    const name = splitWords(readName(product) ?? '');
-    const matchingTitles = titles.filter(title => getCoverage(name, title) >= MIN_NAME_COVERAGE);
-    const address = readString(product.url ?? readObjects(product.offers)[0]?.url);
-    const isAtPageUrl = isProductNode(product) && scoreAddress(address) > 0;
-    return Number(isAtPageUrl) + getSimilarity(name, matchingTitles);
-  });
-  const maxScore = Math.max(...scores);
-  return maxScore > 0 ? products.filter((_, index) => scores[index] === maxScore) : [];
-}
-
-/** Returns the product nodes if they all describe one product. Several products are a listing. */
-export function findSoleProduct(graph: JsonObject[]): JsonObject[] {
-  const products = graph.filter(isProductNode);
-  return new Set(products.map(readName)).size === 1 ? products : [];
+  const matchingProducts = findMatchingProducts(purchasableNodes, titles, document.url);
+  if (matchingProducts.length > 0) {
+    return matchingProducts;
+  }
+  // A page's only product is its main one, unless the heading names something else.
+  const products = purchasableNodes.filter(isProductNode);
+  const [name, ...otherNames] = new Set(products.map(readName));
+  const isUnrelated =
+    heading !== null && name && getSimilarity(splitWords(name), titles) < MIN_SOLE_NAME_SIMILARITY;
+  return otherNames.length > 0 || isUnrelated ? [] : products;
 }

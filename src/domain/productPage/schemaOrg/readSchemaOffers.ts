@@ -55,6 +55,12 @@ function findOfferNodes(product: JsonObject, graph: JsonObject[]): JsonObject[] 
   });
 }
 
+/** A group's own offer only summarizes those of its variants. */
+function findVariantNodes(product: JsonObject, graph: JsonObject[]): JsonObject[] {
+  const variants = resolveNodes(product.hasVariant, graph);
+  return variants.some(variant => variant.offers !== undefined) ? variants : [product];
+}
+
 /** Lists the offers of `products` and of their variants. */
 export function readSchemaOffers(
   products: JsonObject[],
@@ -64,16 +70,14 @@ export function readSchemaOffers(
   const scoreAddress = createAddressScorer(pageUrl);
   const urlValues = new Set<string | null>(pageUrl?.href.split(/[/?&=#]/));
   return products
-    .flatMap(product => [product, ...resolveNodes(product.hasVariant, graph)])
+    .flatMap(product => findVariantNodes(product, graph))
     .slice(0, MAX_LIST_LENGTH)
     .flatMap(variant => findOfferNodes(variant, graph).map(offer => ({ variant, offer })))
     .slice(0, MAX_LIST_LENGTH)
     .flatMap(({ variant, offer }) => {
       const isSkuInUrl = urlValues.has(readString(offer.sku ?? variant.sku));
-      const addressScore = Math.max(
-        scoreAddress(readString(offer.url)),
-        scoreAddress(readString(variant.url)),
-      );
+      const addressScore =
+        scoreAddress(readString(offer.url)) + scoreAddress(readString(variant.url));
       const details = {
         isAvailable: !UNAVAILABLE.test(readString(offer.availability) ?? ''),
         selectionScore: addressScore + Number(isSkuInUrl),

@@ -25,7 +25,6 @@ export function readSchemaProduct(
   const variants = graph.filter(node => isVariantOf(node, product) && !products.includes(node));
   const illustratedProduct = products.find(({ image }) => image !== undefined);
   return {
-    isPageSubject: true,
     name: readName(product),
     imageAddresses: readImageAddresses(
       illustratedProduct ?? readObjects(product.hasVariant)[0] ?? product,

@@ -29,6 +29,8 @@ const OTHER_PRICE_IDS = ['buybox', 'olp_feature_div', 'olpLinkWidget_feature_div
 const TITLE_IDS = ['productTitle', 'ebooksProductTitle', 'title'];
 const IMAGE_IDS = ['landingImage', 'main-image', 'imgBlkFront', 'ebooksImgBlkFront'];
 const IMAGE_ATTRIBUTES = ['data-old-hires', 'data-a-hires', 'data-a-dynamic-image', 'src'];
+/** The second half of "$10.00 - $20.00", which is shown until a size is chosen. */
+const RANGE_END = / [-–] \D{0,4}\d[\d.,]*(?![\d.,]| ?%)/;
 const IMAGE_ADDRESS = /https?:[^"]+/;
 
 function findElements(document: PageDocument, ids: string[]): PageElement[] {
@@ -49,7 +51,8 @@ function findFirstPrice(document: PageDocument, ids: string[]): DisplayedPrice |
 function extractPrice(document: PageDocument): PriceCandidate | null {
   const featuredPrice = findFirstPrice(document, FEATURED_PRICE_IDS);
   if (featuredPrice !== null) {
-    return { ...featuredPrice, confidence: featuredPrice.isInRange ? 'low' : 'high' };
+    const isRange = RANGE_END.test(featuredPrice.followingText);
+    return { ...featuredPrice, confidence: isRange ? 'low' : 'high' };
   }
   const otherPrice = findFirstPrice(document, OTHER_PRICE_IDS);
   return otherPrice && withLowConfidence(otherPrice);
@@ -68,7 +71,6 @@ export function extractAmazonProduct(document: PageDocument): ProductData {
   const heading = findAmazonHeading(document);
   const isAvailable = !document.elementsById.has('outOfStock');
   return {
-    isPageSubject: true,
     name: heading && getText(document, heading),
     imageAddresses: findElements(document, IMAGE_IDS).flatMap(image =>
       IMAGE_ATTRIBUTES.flatMap(name => getAttribute(image, name)?.match(IMAGE_ADDRESS) ?? []),

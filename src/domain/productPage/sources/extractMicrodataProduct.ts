@@ -2,7 +2,7 @@ import type { JsonObject } from '../document/json';
 import type { PageDocument, PageElement } from '../document/pageDocument';
 import { containsElement } from '../document/queryDocument';
 import type { ProductData } from '../offers/offer';
-import { findMatchingProducts, findSoleProduct } from '../schemaOrg/findMainProducts';
+import { findMainProducts } from '../schemaOrg/findMainProducts';
 import { readMicrodataItems } from '../schemaOrg/readMicrodataItems';
 import { readSchemaProduct } from '../schemaOrg/readSchemaProduct';
 import { hasType, isProductNode } from '../schemaOrg/schemaNode';
@@ -14,7 +14,6 @@ function findProducts(
   document: PageDocument,
   heading: PageElement | null,
 ): JsonObject[] {
-  const graph = [...items.values()];
   const enclosingProduct = [...items]
     .filter(([element, item]) => isProductNode(item) && containsElement(element, heading))
     .pop()?.[1];
@@ -22,11 +21,7 @@ function findProducts(
     // The heading supplies the title: a wide scope also collects the names of brands and breadcrumbs.
     return [{ ...enclosingProduct, name: null }];
   }
-  const matchingProducts = findMatchingProducts(graph, document, heading);
-  // Beside a heading that names something else, even a sole item is a related product.
-  return matchingProducts.length > 0 || heading !== null
-    ? matchingProducts
-    : findSoleProduct(graph);
+  return findMainProducts([...items.values()], document, heading);
 }
 
 /** Unbalanced tags often end a product's scope before its offer. */

@@ -10,6 +10,7 @@ import {
   getProductSection,
   getTextAboveHeading,
   hasCartButton,
+  hasListingControls,
   hasUnavailableNotice,
 } from '../visible/productSection';
 
@@ -17,10 +18,13 @@ export interface VisiblePrice {
   price: DisplayedPrice;
   /** Every price next to the heading, `price` included. */
   displayedPrices: DisplayedPrice[];
+  /** True if a sort menu or a result count lies between the heading and the price. */
+  followsListingControls: boolean;
 }
 
 /** More text than this around an amount makes its line a sentence, not a price tag. */
 const MAX_LABEL_LENGTH = 32;
+const NEARBY_SEGMENT_COUNT = 20;
 const MIN_GRID_CARD_COUNT = 3;
 const TAX_INCLUDED_LABEL = /^ ?\(?(?:in[ck]l?(?:uding)?\.? ?(?:vat|gst|tax|mwst|btw)|ttc)\b/i;
 
@@ -33,14 +37,18 @@ function includesTax(price: DisplayedPrice): boolean {
   return TAX_INCLUDED_LABEL.test(price.followingText);
 }
 
-function selectPrice(displayedPrices: DisplayedPrice[]): VisiblePrice | null {
+function selectPriceTag(displayedPrices: DisplayedPrice[]): DisplayedPrice | null {
   const priceTags = displayedPrices.filter(isPriceTag);
-  const firstPrice = priceTags.find(({ element }) => isMarkedAsPrice(element)) ?? priceTags[0];
-  if (firstPrice === undefined) {
+  const [firstTag] = priceTags;
+  if (firstTag === undefined) {
     return null;
   }
-  const grossPrice = priceTags.find(tag => areNeighbors(tag, firstPrice) && includesTax(tag));
-  return { price: grossPrice ?? firstPrice, displayedPrices };
+  const tag =
+    priceTags.find(
+      ({ element, segmentIndex }) =>
+        segmentIndex - firstTag.segmentIndex <= NEARBY_SEGMENT_COUNT && isMarkedAsPrice(element),
+    ) ?? firstTag;
+  return priceTags.find(other => areNeighbors(other, tag) && includesTax(other)) ?? tag;
 }
 
 /** Returns whether the price is in one of several like siblings that each show a price. */
@@ -56,20 +64,35 @@ export function isInProductGrid({ price, displayedPrices }: VisiblePrice): boole
   return findClosest(price.element, isCard) !== null;
 }
 
-/** Finds the price tag below the main heading, or else directly above it. */
+/** Banners also lie above the heading, so only a marked price or one alone on its line counts. */
+function findPriceAboveHeading(document: PageDocument, heading: PageElement): VisiblePrice | null {
+  const displayedPrices = findDisplayedPrices(
+    getTextAboveHeading(document, heading),
+    heading,
+  ).filter(
+    ({ element, precedingText, followingText }) =>
+      precedingText + followingText === '' || isMarkedAsPrice(element),
+  );
+  const price = selectPriceTag(displayedPrices);
+  return price && { price, displayedPrices, followsListingControls: false };
+}
+
+/** Finds the price tag below the main heading, or directly above it if none is close below. */
 export function extractVisiblePrice(
   document: PageDocument,
   heading: PageElement,
 ): VisiblePrice | null {
   const section = getProductSection(document, heading);
-  const priceBelow = selectPrice(findDisplayedPrices(section, heading));
-  const textBeforePrice = section.slice(0, priceBelow?.price.segmentIndex);
+  const displayedPrices = findDisplayedPrices(section, heading);
+  const price = selectPriceTag(displayedPrices);
+  const textBeforePrice = section.slice(0, price?.segmentIndex);
   if (hasUnavailableNotice(textBeforePrice) && !hasCartButton(section)) {
     return null;
   }
-  if (priceBelow !== null) {
+  const followsListingControls = hasListingControls(textBeforePrice);
+  const priceBelow = price && { price, displayedPrices, followsListingControls };
+  if (followsListingControls || (price !== null && price.segmentIndex <= NEARBY_SEGMENT_COUNT)) {
     return priceBelow;
   }
-  const pricesAbove = findDisplayedPrices(getTextAboveHeading(document, heading), heading);
-  return selectPrice(pricesAbove.filter(({ element }) => isMarkedAsPrice(element)));
+  return findPriceAboveHeading(document, heading) ?? priceBelow;
 }

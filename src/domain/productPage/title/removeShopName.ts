@@ -6,7 +6,7 @@ export interface Shop {
 /** The capture group keeps the separators in the result of `split`, at the odd indexes. */
 const SEGMENT_SEPARATOR = /( [-–—·•»] | ?[|｜] ?| ?::? )/;
 const GENERIC_WORDS =
-  /\b(?:www|the|buy|at|official|online|web|site|shop|store|com|co|net|usa|[a-z]{2}$)\b/g;
+  /\b(?:www|the|^buy|at|official|online|web|site|shop|store|com|co|net|usa|[a-z]{2}$)\b/g;
 
 function normalizeName(name: string): string {
   return name

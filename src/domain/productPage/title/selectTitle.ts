@@ -22,12 +22,16 @@ export function selectTitle(
   document: PageDocument,
   heading: PageElement | null,
   productName: string | undefined,
+  hasPrice: boolean,
 ): string | null {
   if (productName !== undefined) {
     return removeShopName(productName, getShop(document));
   }
   const [pageTitle = null] = getPageTitles(document);
-  return heading === null
-    ? pageTitle
-    : (findHeadingTitle(document, heading) ?? pageTitle ?? getText(document, heading));
+  if (heading === null) {
+    return pageTitle;
+  }
+  // Some shops use one page title everywhere. A heading with a price beside it names the product.
+  const fallbackTitle = hasPrice || pageTitle === null ? getText(document, heading) : pageTitle;
+  return findHeadingTitle(document, heading) ?? (fallbackTitle || null);
 }

@@ -8,9 +8,10 @@ const MAX_PRICE_TEXT_NODE_COUNT = 6;
 const STRUCK_OUT_ELEMENTS = new Set(['del', 's', 'strike']);
 const NON_CONTENT_ELEMENTS = new Set(['dialog', 'footer', 'nav', 'noscript', 'select', 'template']);
 
-const STRUCK_OUT_WORDS = /\b(?:line through|strike(?:d|out|through)?|struck|crossed)\b/;
+const STRUCK_OUT_WORDS =
+  /\b(?:line through|strike(?:d|out|through)?|struck|crossed|barred?|barrato|tachado)\b/;
 const FORMER_PRICE_WORDS =
-  /\b(?:old|was|compare|original|regular|standard|previous|before|list price|rrp|msrp|mrp|uvp)(?:price)?\b/;
+  /\b(?:old|was|compare|original|regular|standard|previous|before|(?:list|full) price|rrp|msrp|mrp|uvp)(?:price)?\b/;
 const SALE_PRICE_WORDS = /\b(?:sales?|special|now|current|final|new|promo|discounted|reduced)\b/;
 const PRICE_WORDS = /price|pricing|preis|prix|precio|prezzo|preco|prijs|\bpris|\bcena|\bmoney\b/;
 const UNRELATED_WORDS =
@@ -19,6 +20,9 @@ const CHARGE_WORDS =
   /\b(?:shipping|delivery|instal?lments?|financ\w+|klarna|afterpay|affirm|unit price|per unit|savings?|warranty)\b/;
 const HIDDEN_CLASS = /(?:^| )(?:hidden|hide|d-none|aok-hidden)(?: |$)/;
 const RESPONSIVE_DISPLAY_CLASS = /[:-](?:block|flex|grid|inline)/;
+
+/** React streams late content in hidden elements, and moves it into place by script. */
+const STREAMED_CONTENT_ID = /^S:/;
 
 const labelCache = new WeakMap<PageElement, string>();
 
@@ -50,9 +54,9 @@ function hasWrapperLabel(element: PageElement, words: RegExp): boolean {
 }
 
 function isHidden({ attributes }: PageElement): boolean {
-  const { hidden, style = '', class: className = '' } = attributes;
+  const { hidden, id = '', style = '', class: className = '' } = attributes;
   return (
-    hidden !== undefined ||
+    (hidden !== undefined && !STREAMED_CONTENT_ID.test(id)) ||
     /display: ?none/.test(style) ||
     (HIDDEN_CLASS.test(className) && !RESPONSIVE_DISPLAY_CLASS.test(className))
   );

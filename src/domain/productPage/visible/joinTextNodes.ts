@@ -3,7 +3,14 @@ import { normalizePriceText } from '../../priceText/normalizePriceText';
 import type { PageElement, TextNode } from '../document/pageDocument';
 import { decodeText } from '../document/queryDocument';
 
-export interface TextSegment {
+export interface JoinedText {
+  /** Normalized text with one line for each block. */
+  text: string;
+  /** The range of `text` that each element supplied. */
+  segments: { element: PageElement; startIndex: number; endIndex: number }[];
+}
+
+interface TextFragment {
   text: string;
   separator: string;
   element: PageElement;
@@ -51,19 +58,30 @@ function getSeparator(previousText: string, text: string, node: TextNode): strin
   return node.separator === '\n' || (followsDigit && startsWithDigit) ? '\n' : ' ';
 }
 
-/** Converts text nodes to normalized segments, rejoining amounts that are split across elements. */
-export function joinTextNodes(textNodes: TextNode[]): TextSegment[] {
-  const segments: TextSegment[] = [];
+function mergeFractions(textNodes: TextNode[]): TextFragment[] {
+  const fragments: TextFragment[] = [];
   for (const node of textNodes) {
     const fullText = decodeText(node.rawText);
     const text = fullText.length > MAX_SEGMENT_LENGTH ? '…' : fullText;
-    const previous = segments.at(-1);
+    const previous = fragments.at(-1);
     if (previous !== undefined && isFractionOf(previous.text, text, node)) {
       previous.text = appendFraction(previous.text, text);
     } else {
       const separator = getSeparator(previous?.text ?? '', text, node);
-      segments.push({ text, separator, element: node.parent });
+      fragments.push({ text, separator, element: node.parent });
     }
   }
-  return segments.map(segment => ({ ...segment, text: normalizePriceText(segment.text) }));
+  return fragments;
+}
+
+/** Joins text nodes as they are displayed, rejoining amounts that are split across elements. */
+export function joinTextNodes(textNodes: TextNode[]): JoinedText {
+  const segments: JoinedText['segments'] = [];
+  let text = '';
+  for (const fragment of mergeFractions(textNodes)) {
+    const startIndex = text.length + fragment.separator.length;
+    text += fragment.separator + normalizePriceText(fragment.text);
+    segments.push({ element: fragment.element, startIndex, endIndex: text.length });
+  }
+  return { text, segments };
 }

@@ -9,6 +9,8 @@ const RELATED_PRODUCTS_TITLE =
   /^(?:(?:related|similar|recommended) (?:products|items)|you (?:may|might) also|customers (?:who|also)|frequently bought|ähnliche (?:produkte|artikel)|produits similaires|productos relacionados)/i;
 const CART_BUTTON_LABEL =
   /^(?:add to (?:\w+ )?(?:cart|bag|basket|trolley)|buy (?:it )?now|in den warenkorb|ajouter au panier|a(?:ñadir|gregar) (?:al carrito|a la cesta)|aggiungi al carrello|adicionar ao carrinho|comprar$|in winkelwagen|(?:dodaj )?do koszyka|(?:добавить )?в корзину|купить$|sepete ekle|カートに)/i;
+const LISTING_CONTROL_LABEL =
+  /^(?:sort(?: by\b|:?$)|default sorting|filter (?:by|&|and)|sortier|trier par|ordenar por|ordina per|sorteer|showing (?:all )?\d|\(?[1-9][\d,.]* (?:products|results|items|produkte|ergebnisse|produits|résultats|productos|resultados|prodotti)(?: found)?\)?$)/i;
 const UNAVAILABLE_NOTICE =
   /currently unavailable|no longer available|been discontinued|listing (?:has|was) ended|^(?:sold out|out of stock|discontinued)\W*$|nicht (?:mehr )?verfügbar|plus disponible/i;
 
@@ -40,4 +42,8 @@ export function hasCartButton(textNodes: TextNode[]): boolean {
 
 export function hasUnavailableNotice(textNodes: TextNode[]): boolean {
   return findPhraseIndex(textNodes, UNAVAILABLE_NOTICE) !== -1;
+}
+
+export function hasListingControls(textNodes: TextNode[]): boolean {
+  return findPhraseIndex(textNodes, LISTING_CONTROL_LABEL) !== -1;
 }

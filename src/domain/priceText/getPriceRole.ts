@@ -1,11 +1,15 @@
 import type { PriceMatch } from './findPrices';
 
+/** `other` is zero, a saving, shipping, an order threshold, an installment or a unit price. */
+export type PriceRole = 'current' | 'former' | 'other';
+
 const LABEL_LENGTH = 40;
 
-/** Labels before an amount that is not what the item costs now. */
+const FORMER_PRICE_LABELS =
+  /\b(?:was|were|rrp|msrp|mrp|uvp|pvp|statt|before|antes|avant|au lieu de|compare at|comp\. value|(?:list|old|original|previous|retail|typical) price(?: was)?|originally|prix conseillé)/;
+
+/** Labels before an amount that is not the item's price. */
 const PRECEDING_LABELS = {
-  formerPrice:
-    /\b(?:was|were|rrp|msrp|mrp|uvp|pvp|statt|before|antes|avant|au lieu de|compare at|comp\. value|(?:list|old|original|previous|retail|typical) price(?: was)?|originally|prix conseillé)/,
   saving:
     /\b(?:save|savings?|extra|coupon|voucher|worth|up to|spare|sparen|[ée]conomisez|ahorras?|bespaar|risparmi)/,
   shipping:
@@ -15,7 +19,7 @@ const PRECEDING_LABELS = {
     /\b(?:payments|instal?lments|cuotas|raten) (?:of|starting at|de|von|à)|\b\d{1,2} ?x(?: de)?/,
 };
 
-/** Labels after an amount that is not what the item costs now. */
+/** Labels after an amount that is not the item's price. */
 const FOLLOWING_LABELS = {
   saving:
     /(?:off|coupon|voucher|credit|cash ?back|rabatt|de (?:réduction|remise|descuento|desconto))\b/,
@@ -31,18 +35,22 @@ function joinPatterns(patterns: Record<string, RegExp>): string {
     .join('|');
 }
 
-const PRECEDING_LABEL = new RegExp(`(?:${joinPatterns(PRECEDING_LABELS)})[ .*]*(?::\\s?)?$`, 'i');
+/** Only a label that ends in a colon applies to the next line. */
+const LABEL_END = '[ .*]*(?::\\s?)?$';
+const FORMER_PRICE_LABEL = new RegExp(FORMER_PRICE_LABELS.source + LABEL_END, 'i');
+const PRECEDING_LABEL = new RegExp(`(?:${joinPatterns(PRECEDING_LABELS)})${LABEL_END}`, 'i');
 const FOLLOWING_LABEL = new RegExp(`^ ?(?:${joinPatterns(FOLLOWING_LABELS)})`, 'i');
 
-/**
- * Returns whether `price` in `text` can be the current price of an item: not zero, and not labelled
- * as a former price, a saving, shipping, an installment or a unit price.
- */
-export function isItemPrice(price: PriceMatch, text: string): boolean {
+/** Classifies `price` by the words around it in `text`. */
+export function getPriceRole(price: PriceMatch, text: string): PriceRole {
   const { decimalAmount, startIndex, endIndex } = price;
-  return (
+  const precedingText = text.slice(Math.max(0, startIndex - LABEL_LENGTH), startIndex);
+  if (FORMER_PRICE_LABEL.test(precedingText)) {
+    return 'former';
+  }
+  const isItemPrice =
     Number(decimalAmount) > 0 &&
-    !PRECEDING_LABEL.test(text.slice(Math.max(0, startIndex - LABEL_LENGTH), startIndex)) &&
-    !FOLLOWING_LABEL.test(text.slice(endIndex, endIndex + LABEL_LENGTH))
-  );
+    !PRECEDING_LABEL.test(precedingText) &&
+    !FOLLOWING_LABEL.test(text.slice(endIndex, endIndex + LABEL_LENGTH));
+  return isItemPrice ? 'current' : 'other';
 }
