@@ -3,6 +3,7 @@ import { data as isoCurrencies } from 'currency-codes';
 export interface Currency {
   code: string;
   name: string;
+  countries: string[];
   decimalCount: number;
 }
 
@@ -25,9 +26,10 @@ const WHOLE_UNIT_CODES = new Set(['COP', 'IDR']);
 
 export const CURRENCIES: readonly Currency[] = isoCurrencies
   .filter(({ code }) => !NON_RETAIL_CODES.has(code))
-  .map(({ code, currency, digits }) => ({
+  .map(({ code, currency, countries, digits }) => ({
     code,
     name: currency,
+    countries,
     decimalCount: WHOLE_UNIT_CODES.has(code) ? 0 : digits,
   }));
 

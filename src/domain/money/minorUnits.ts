@@ -1,7 +1,8 @@
 import { getCurrency } from './currency';
 
-const MAX_AMOUNT = '9999999.99';
-const MAX_WHOLE_UNIT_AMOUNT = '999999999';
+/** 9,999,999.99, which is 999,999,999 in a currency without decimals. */
+const MAX_AMOUNT_MINOR = 999_999_999;
+const MAX_THREE_DECIMAL_AMOUNT_MINOR = 9_999_999_990;
 
 /** Converts a string such as `"34.995"` to minor units, rounding half up without floating point. */
 export function convertToMinorUnits(decimalAmount: string, currency: string): number {
@@ -17,6 +18,11 @@ export function convertToMajorUnits(amountMinor: number, currency: string): numb
 }
 
 export function getMaxAmountMinor(currency: string): number {
-  const hasDecimals = getCurrency(currency).decimalCount > 0;
-  return convertToMinorUnits(hasDecimals ? MAX_AMOUNT : MAX_WHOLE_UNIT_AMOUNT, currency);
+  return getCurrency(currency).decimalCount === 3
+    ? MAX_THREE_DECIMAL_AMOUNT_MINOR
+    : MAX_AMOUNT_MINOR;
+}
+
+export function isValidAmount(amountMinor: number, currency: string): boolean {
+  return amountMinor > 0 && amountMinor <= getMaxAmountMinor(currency);
 }

@@ -1,0 +1,54 @@
+import type { AppData, DataChange } from '../appData';
+import { applyUserChange, findById, removeById, upsertById } from '../records';
+import { createFailure, createSuccess } from '../result';
+import { canAddGoal } from '../tier/tierRules';
+import type { Goal, GoalInput } from './goal';
+
+export type NewGoal = GoalInput & Pick<Goal, 'id' | 'currency'>;
+
+/** Does nothing when the id exists, so a double tap creates one goal. */
+export function createGoal(data: AppData, newGoal: NewGoal, nowMs: number): DataChange {
+  if (findById(data.goals, newGoal.id) !== null) {
+    return createSuccess(data);
+  }
+  if (!canAddGoal(data)) {
+    return createFailure('goalLimit');
+  }
+  const goal: Goal = {
+    ...newGoal,
+    creditedMinor: 0,
+    reachedAt: null,
+    archived: false,
+    createdAt: nowMs,
+    updatedAt: nowMs,
+  };
+  return createSuccess({ ...data, goals: [...data.goals, goal] });
+}
+
+export function editGoal(data: AppData, id: string, input: GoalInput, nowMs: number): DataChange {
+  const { name, emoji, targetMinor } = input;
+  return changeGoal(data, id, { name, emoji, targetMinor }, nowMs);
+}
+
+export function archiveGoal(data: AppData, id: string, nowMs: number): DataChange {
+  return changeGoal(data, id, { archived: true }, nowMs);
+}
+
+export function restoreGoal(data: AppData, id: string, nowMs: number): DataChange {
+  return canAddGoal(data)
+    ? changeGoal(data, id, { archived: false }, nowMs)
+    : createFailure('goalLimit');
+}
+
+export function deleteGoal(data: AppData, id: string): DataChange {
+  return createSuccess({ ...data, goals: removeById(data.goals, id) });
+}
+
+function changeGoal(data: AppData, id: string, changes: Partial<Goal>, nowMs: number): DataChange {
+  const goal = findById(data.goals, id);
+  if (goal === null) {
+    return createFailure('notFound');
+  }
+  const goals = upsertById(data.goals, applyUserChange(goal, changes, nowMs));
+  return createSuccess({ ...data, goals });
+}

@@ -1,0 +1,63 @@
+import { getAnalyticsCategory, type AnalyticsCategory } from '../hold/analyticsCategory';
+import type { DecidedHold, Decision, Hold } from '../hold/hold';
+import { isDecidedHold } from '../hold/holdStatus';
+import { createTextMatcher } from '../text/createTextMatcher';
+import { getDayStart } from '../time/calendar';
+
+export interface HistoryDay {
+  startMs: number;
+  holds: DecidedHold[];
+}
+
+/** The skips behind one category row of Analytics. `endMs` is exclusive. */
+export interface CategoryFilter {
+  category: AnalyticsCategory;
+  currency: string;
+  startMs: number;
+  endMs: number;
+}
+
+export interface HistoryFilter {
+  decision: Decision | 'all';
+  query: string;
+  categoryFilter?: CategoryFilter;
+}
+
+/** Groups decided holds by local day, latest decision first. */
+export function groupHistoryByDay(holds: Hold[]): HistoryDay[] {
+  const days: HistoryDay[] = [];
+  const decidedHolds = holds
+    .filter(isDecidedHold)
+    .sort((first, second) => second.decidedAt - first.decidedAt);
+  let day: HistoryDay | undefined;
+  for (const hold of decidedHolds) {
+    if (day === undefined || hold.decidedAt < day.startMs) {
+      day = { startMs: getDayStart(hold.decidedAt), holds: [] };
+      days.push(day);
+    }
+    day.holds.push(hold);
+  }
+  return days;
+}
+
+/** `query` searches titles and notes. */
+export function filterHistory(days: HistoryDay[], filter: HistoryFilter): HistoryDay[] {
+  const { decision, query, categoryFilter } = filter;
+  const matchesQuery = createTextMatcher(query);
+  const isMatch = (hold: DecidedHold): boolean =>
+    (decision === 'all' || hold.status === decision) &&
+    (categoryFilter === undefined || matchesCategoryFilter(hold, categoryFilter)) &&
+    (query === '' || matchesQuery(`${hold.title} ${hold.note ?? ''}`));
+  return days
+    .map(({ startMs, holds }) => ({ startMs, holds: holds.filter(isMatch) }))
+    .filter(day => day.holds.length > 0);
+}
+
+function matchesCategoryFilter(hold: DecidedHold, filter: CategoryFilter): boolean {
+  return (
+    hold.currency === filter.currency &&
+    hold.decidedAt >= filter.startMs &&
+    hold.decidedAt < filter.endMs &&
+    getAnalyticsCategory(hold) === filter.category
+  );
+}

@@ -1,0 +1,40 @@
+import type { AppData } from '../appData';
+import { getReminderId } from '../hold/cooldown';
+import type { Hold } from '../hold/hold';
+import { isActiveHold, listHoldsByStatus } from '../hold/holdStatus';
+import type { Settings } from '../settings/settings';
+
+/** Android's limit of pending notifications. The limit on iOS is 64. */
+export const MAX_SCHEDULED_REMINDERS = 50;
+export const QUIET_HOURS_START = 22;
+export const QUIET_HOURS_END = 8;
+
+export interface NotificationPlan {
+  holdsToSchedule: Hold[];
+  /** Every other scheduled or delivered notification is stale. */
+  validScheduledIds: Set<string>;
+  validDeliveredIds: Set<string>;
+}
+
+export function getPriceDropNotificationId(hold: Hold): string {
+  return `price-drop:${hold.id}:${hold.extensionsUsed}`;
+}
+
+export function isInQuietHours(timeMs: number, settings: Settings): boolean {
+  const hour = new Date(timeMs).getHours();
+  return settings.quietHoursEnabled && (hour >= QUIET_HOURS_START || hour < QUIET_HOURS_END);
+}
+
+export function planNotifications({ holds, settings }: AppData): NotificationPlan {
+  const activeHolds = holds.filter(isActiveHold);
+  const holdsWithReminder = settings.notifyOnEnd ? activeHolds : [];
+  const waitingHolds = listHoldsByStatus(holdsWithReminder, 'waiting');
+  const holdsToSchedule = waitingHolds.slice(0, MAX_SCHEDULED_REMINDERS);
+  // An inexact alarm can be late, so a ready hold keeps its pending reminder.
+  const readyIds = listHoldsByStatus(holdsWithReminder, 'ready').map(getReminderId);
+  return {
+    holdsToSchedule,
+    validScheduledIds: new Set([...readyIds, ...holdsToSchedule.map(getReminderId)]),
+    validDeliveredIds: new Set([...readyIds, ...activeHolds.map(getPriceDropNotificationId)]),
+  };
+}

@@ -1,0 +1,11 @@
+/** Returns local midnight of the day that is `dayOffset` calendar days after `timeMs`. */
+export function getDayStart(timeMs: number, dayOffset: number = 0): number {
+  const date = new Date(timeMs);
+  return new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayOffset).getTime();
+}
+
+/** Returns the local start of the month that is `monthOffset` months after `timeMs`. */
+export function getMonthStart(timeMs: number, monthOffset: number = 0): number {
+  const date = new Date(timeMs);
+  return new Date(date.getFullYear(), date.getMonth() + monthOffset).getTime();
+}
