@@ -1,6 +1,7 @@
 import { parse } from '@bacons/xcode/json';
 
-import { findMatches, hasProjectFile, listIosFiles, readProjectFile } from './iosFiles';
+import { readProjectFile } from '../projectFiles';
+import { findMatches, hasProjectFile, listIosFiles } from './iosFiles';
 import { PBXPROJ_PATH, readXcodeProject } from './xcodeProject';
 
 const OBJECT_ID_PATTERN = /\b[0-9A-F]{24}\b/g;

@@ -1,7 +1,8 @@
 import { XMLValidator } from 'fast-xml-parser';
 import plist, { type PlistObject } from 'plist';
 
-import { hasProjectFile, listIosFiles, readProjectFile } from './iosFiles';
+import { readProjectFile } from '../projectFiles';
+import { hasProjectFile, listIosFiles } from './iosFiles';
 
 const PROPERTY_LIST_EXTENSIONS = ['.plist', '.entitlements', '.xcprivacy'];
 const XML_EXTENSIONS = [...PROPERTY_LIST_EXTENSIONS, '.storyboard', '.xcscheme'];

@@ -1,7 +1,8 @@
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 
-import { listIosFiles, readProjectFile } from './iosFiles';
+import { readProjectFile } from '../projectFiles';
+import { listIosFiles } from './iosFiles';
 
 registerDynamicLanguage({ swift });
 

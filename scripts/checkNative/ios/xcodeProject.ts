@@ -1,9 +1,9 @@
 import path from 'node:path';
 
 import { parse } from '@bacons/xcode/json';
-import { z } from 'zod';
+import * as v from '@badrap/valita';
 
-import { readProjectFile } from './iosFiles';
+import { readProjectFile } from '../projectFiles';
 
 export const PBXPROJ_PATH = 'ios/Wantwait.xcodeproj/project.pbxproj';
 
@@ -11,22 +11,22 @@ const EXTENSION_PRODUCT_TYPE = 'com.apple.product-type.app-extension';
 /** The `dstSubfolderSpec` of a bundle's PlugIns directory. */
 const PLUGINS_DESTINATION = 13;
 
-const idListSchema = z.array(z.string()).default([]);
+const idListSchema = v.array(v.string()).optional(() => []);
 
 /** The fields that the checks read, from objects of every `isa`. */
-const projectObjectSchema = z.object({
-  isa: z.string(),
-  name: z.string().default(''),
-  path: z.string().default(''),
-  sourceTree: z.string().optional(),
-  productType: z.string().optional(),
-  dstSubfolderSpec: z.number().optional(),
-  buildSettings: z.record(z.string(), z.unknown()).default({}),
-  mainGroup: z.string().optional(),
-  fileRef: z.string().optional(),
-  target: z.string().optional(),
-  productReference: z.string().optional(),
-  buildConfigurationList: z.string().optional(),
+const projectObjectSchema = v.object({
+  isa: v.string(),
+  name: v.string().optional(() => ''),
+  path: v.string().optional(() => ''),
+  sourceTree: v.string().optional(),
+  productType: v.string().optional(),
+  dstSubfolderSpec: v.number().optional(),
+  buildSettings: v.record(v.unknown()).optional((): Record<string, unknown> => ({})),
+  mainGroup: v.string().optional(),
+  fileRef: v.string().optional(),
+  target: v.string().optional(),
+  productReference: v.string().optional(),
+  buildConfigurationList: v.string().optional(),
   children: idListSchema,
   files: idListSchema,
   targets: idListSchema,
@@ -35,12 +35,12 @@ const projectObjectSchema = z.object({
   buildConfigurations: idListSchema,
 });
 
-const projectSchema = z.object({
-  rootObject: z.string(),
-  objects: z.record(z.string(), projectObjectSchema),
+const projectSchema = v.object({
+  rootObject: v.string(),
+  objects: v.record(projectObjectSchema),
 });
 
-type ProjectObject = z.infer<typeof projectObjectSchema>;
+type ProjectObject = v.Infer<typeof projectObjectSchema>;
 type ObjectsById = Record<string, ProjectObject>;
 
 /** File paths are relative to the repository root. */
@@ -66,6 +66,7 @@ interface XcodeProject {
 export function readXcodeProject(projectRoot: string): XcodeProject {
   const { objects, rootObject } = projectSchema.parse(
     parse(readProjectFile(projectRoot, PBXPROJ_PATH)),
+    { mode: 'strip' },
   );
   const project = objects[rootObject];
   const pathsByFile = new Map(resolveFilePaths(objects, [project?.mainGroup], 'ios'));
