@@ -11,6 +11,7 @@ import type { FileTransfer } from './fileTransfer.service';
 import type { Haptics } from './haptics.service';
 import type { KeyValueStorage } from './keyValueStorage.service';
 import type { Linking } from './linking.service';
+import type { NativeAppearance } from './nativeAppearance.service';
 import type { Notifier } from './notifier.service';
 import type { PageFetcher } from './pageFetcher.service';
 import type { PhotoLibrary } from './photoLibrary.service';
@@ -34,6 +35,7 @@ export interface Services {
   haptics: Haptics;
   keyValueStorage: KeyValueStorage;
   linking: Linking;
+  nativeAppearance: NativeAppearance;
   notifier: Notifier;
   pageFetcher: PageFetcher;
   photoLibrary: PhotoLibrary;

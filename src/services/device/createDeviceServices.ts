@@ -11,6 +11,7 @@ import { createFileTransfer } from './createFileTransfer';
 import { createHaptics } from './createHaptics';
 import { createKeyValueStorage } from './createKeyValueStorage';
 import { createLinking } from './createLinking';
+import { createNativeAppearance } from './createNativeAppearance';
 import { createNotifier } from './createNotifier';
 import { createPageFetcher } from './createPageFetcher';
 import { createPhotoLibrary } from './createPhotoLibrary';
@@ -43,6 +44,7 @@ export function createDeviceServices(): Services {
     haptics: createHaptics(),
     keyValueStorage: createKeyValueStorage(),
     linking: createLinking(),
+    nativeAppearance: createNativeAppearance(),
     notifier: createNotifier(),
     pageFetcher: createPageFetcher(),
     photoLibrary: createPhotoLibrary(),

@@ -1,0 +1,31 @@
+export const decision = {
+  position: '{{position}} of {{total}}',
+  question: 'Still want it?',
+  skip: 'Skip it',
+  buy: 'Buy it',
+  extend: 'Hold longer',
+  nextItem: 'Next item',
+  detailsHint: 'Opens the details',
+  workMinutes_one: 'About {{count}} minute of work',
+  workMinutes_other: 'About {{count}} minutes of work',
+  workHours_one: 'About {{count}} hour of work',
+  workHours_other: 'About {{count}} hours of work',
+  goalPreview: 'Skip it and <goal/> goes from {{before}} to <after/>',
+  goalPreviewUnchanged: 'Skip it and the price counts toward <goal/>, now at <after/>',
+  skipped: {
+    title: 'You kept {{amount}}',
+    goalReached: 'Goal reached!',
+    goalProgress: '{{credited}} of {{target}} · {{remaining}} to go',
+    goalComplete: '{{credited}} of {{target}} · Reached',
+  },
+  bought: {
+    title: 'Enjoy it',
+    status: 'Marked as bought · {{price}}',
+    message: 'You waited and you still want it. That’s a purchase you chose.',
+  },
+  extended: {
+    title: 'No rush',
+    status: 'On hold for another {{duration}}',
+    message: 'We’ll ask you again {{deadline}}.',
+  },
+} as const;

@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+import { LIGHT_COLORS, type Colors } from './colors';
+
+export const ColorsContext = createContext(LIGHT_COLORS);
+
+export function useColors(): Colors {
+  return use(ColorsContext);
+}
