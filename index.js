@@ -1,9 +1,5 @@
-/**
- * @format
- */
+import './src/polyfills';
+import { registerApp } from './src/registerApp';
+import { createDeviceServices } from './src/services/device/createDeviceServices';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createDeviceServices());

@@ -1,0 +1,44 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  DARK_COLORS,
+  MAX_FONT_SCALES,
+  TEXT_STYLES,
+  useColors,
+  type ColorName,
+} from '../libs/theme';
+
+export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  color?: ColorName;
+}
+
+/** A TextInput in the theme's type and colors, without a frame. */
+export function AppTextInput({
+  color = 'textPrimary',
+  style,
+  ...inputProps
+}: AppTextInputProps): ReactElement {
+  const colors = useColors();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+      placeholderTextColor={colors.textMuted}
+      selectionColor={colors.accent}
+      keyboardAppearance={colors === DARK_COLORS ? 'dark' : 'light'}
+      style={[styles.input, { color: colors[color] }, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
+  },
+});

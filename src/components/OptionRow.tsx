@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Icon } from './Icon';
+import { getRowLabel, RowContent, type RowContentProps } from './RowContent';
+import { Touchable } from './Touchable';
+
+interface OptionRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({ isSelected, onPress, ...content }: OptionRowProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={getRowLabel(content)}
+      onPress={() => onPress()}
+    >
+      <RowContent {...content}>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          color={isSelected ? 'textPrimary' : 'switchTrack'}
+        />
+      </RowContent>
+    </Touchable>
+  );
+}

@@ -1,0 +1,113 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { TextButton } from '../../components/TextButton';
+import { getDisplayHost, isWebUrl, upgradeToHttps } from '../../domain/link/parseLink';
+import { useAction } from '../../libs/hooks/useAction';
+import { useServices } from '../../libs/hooks/useAppStore';
+import { useColors } from '../../libs/theme';
+import type { StackScreenProps } from '../../navigation/routes';
+import type { BrowserViewHandle } from '../../services/browser.service';
+
+/** Checkout pages build their frames on these, and neither can launch another app. */
+const BLANK_DOCUMENT_URLS = ['about:blank', 'about:srcdoc'];
+
+export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElement {
+  const { t } = useTranslation(['browser', 'common']);
+  const colors = useColors();
+  const { browser, linking } = useServices();
+  const viewRef = useRef<BrowserViewHandle>(null);
+  const [startUrl, setStartUrl] = useState(route.params.url);
+  const [location, setLocation] = useState({ url: startUrl, canGoBack: false });
+  const [progress, setProgress] = useState(0);
+  const [hasFailed, setHasFailed] = useState(false);
+  const openExternally = useAction(
+    () => linking.openInSystemBrowser(location.url),
+    t('openFailed'),
+  );
+  const canGoBack = location.canGoBack && !hasFailed;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !canGoBack) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        viewRef.current?.goBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [canGoBack]),
+  );
+
+  function reloadPage(): void {
+    setStartUrl(location.url);
+    setProgress(0);
+    setHasFailed(false);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader dismissal="close" title={getDisplayHost(location.url)} />
+      <View style={[styles.page, { borderColor: colors.border }]}>
+        {hasFailed ? (
+          <ScreenBody>
+            <EmptyState
+              icon="cloud-offline-outline"
+              title={t('error.title')}
+              message={t('error.message')}
+            >
+              <Button label={t('common:actions.retry')} onPress={reloadPage} />
+            </EmptyState>
+          </ScreenBody>
+        ) : (
+          <browser.View
+            ref={viewRef}
+            url={upgradeToHttps(startUrl)}
+            shouldLoadUrl={url => isWebUrl(url) || BLANK_DOCUMENT_URLS.includes(url)}
+            onNavigate={newLocation => isWebUrl(newLocation.url) && setLocation(newLocation)}
+            onProgress={setProgress}
+            onError={() => setHasFailed(true)}
+          />
+        )}
+        {!hasFailed && progress < 1 && (
+          <View
+            accessible
+            role="progressbar"
+            aria-label={t('progress')}
+            style={[
+              styles.progress,
+              { width: `${progress * 100}%`, backgroundColor: colors.accent },
+            ]}
+          />
+        )}
+      </View>
+      <View style={styles.toolbar}>
+        <IconButton
+          icon="chevron-back"
+          label={t('previousPage')}
+          isDisabled={!canGoBack}
+          onPress={() => viewRef.current?.goBack()}
+        />
+        <TextButton label={t('openExternally')} onPress={openExternally} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 },
+  progress: { position: 'absolute', minWidth: 24, height: 3 },
+  toolbar: {
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,116 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Touchable } from '../../components/Touchable';
+import { useAction } from '../../libs/hooks/useAction';
+import { useServices } from '../../libs/hooks/useAppStore';
+import { CARD_RADIUS, PILL_RADIUS, SCREEN_MARGIN, useColors } from '../../libs/theme';
+import { ignoreError } from '../../libs/utils/ignoreError';
+import type { CameraPreviewHandle } from '../../services/camera.service';
+
+interface ViewfinderProps {
+  hasPermission: boolean;
+  /** The receiver takes over the temporary file. */
+  onUsePhoto: (photoUri: string) => void;
+  onUnavailable: () => void;
+}
+
+export function Viewfinder({
+  hasPermission,
+  onUsePhoto,
+  onUnavailable,
+}: ViewfinderProps): ReactElement {
+  const { t } = useTranslation('capture', { keyPrefix: 'camera' });
+  const colors = useColors();
+  const { camera, photoStorage } = useServices();
+  const isFocused = useIsFocused();
+  const previewRef = useRef<CameraPreviewHandle>(null);
+  const isPhotoUsedRef = useRef(false);
+  const [photoUri, setPhotoUri] = useState<string | null>(null);
+
+  const takePhoto = useAction(async () => {
+    setPhotoUri((await previewRef.current?.takePhoto()) ?? null);
+  }, t('failed'));
+
+  // Deletes a photo that was retaken or abandoned.
+  useEffect(
+    () => () => {
+      if (photoUri !== null && !isPhotoUsedRef.current) {
+        photoStorage.deleteTemporaryPhoto(photoUri).catch(ignoreError);
+      }
+    },
+    [photoStorage, photoUri],
+  );
+
+  function acceptPhoto(uri: string): void {
+    isPhotoUsedRef.current = true;
+    onUsePhoto(uri);
+  }
+
+  return (
+    <>
+      <View style={[styles.frame, { backgroundColor: colors.scrim }]}>
+        {hasPermission && (
+          <camera.Preview
+            ref={previewRef}
+            isActive={isFocused && photoUri === null}
+            onUnavailable={onUnavailable}
+          />
+        )}
+        {photoUri !== null && (
+          <Image
+            accessible
+            role="img"
+            aria-label={t('review')}
+            source={{ uri: photoUri }}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+      <View style={styles.controls}>
+        {photoUri === null ? (
+          <Touchable
+            aria-label={t('shutter')}
+            disabled={!hasPermission}
+            onPress={() => takePhoto()}
+            style={[styles.shutter, { borderColor: colors.textPrimary }]}
+          >
+            <View style={[styles.shutterCore, { backgroundColor: colors.textPrimary }]} />
+          </Touchable>
+        ) : (
+          <>
+            <Button
+              label={t('retake')}
+              variant="secondary"
+              onPress={() => setPhotoUri(null)}
+              style={styles.choice}
+            />
+            <Button label={t('use')} onPress={() => acceptPhoto(photoUri)} style={styles.choice} />
+          </>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    marginHorizontal: SCREEN_MARGIN,
+    borderRadius: CARD_RADIUS,
+    overflow: 'hidden',
+  },
+  controls: {
+    minHeight: 112,
+    paddingHorizontal: SCREEN_MARGIN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+  },
+  shutter: { width: 76, height: 76, padding: 4, borderWidth: 3, borderRadius: PILL_RADIUS },
+  shutterCore: { flex: 1, borderRadius: PILL_RADIUS },
+  choice: { flex: 1 },
+});

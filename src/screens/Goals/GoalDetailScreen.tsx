@@ -1,0 +1,3 @@
+export function GoalDetailScreen(): null {
+  return null;
+}

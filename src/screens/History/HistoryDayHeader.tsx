@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import type { HistoryDay } from '../../domain/history/history';
+import { sumSavingsByCurrency } from '../../domain/hold/savings';
+import { useFormatter } from '../../libs/hooks/useFormatter';
+
+export function HistoryDayHeader({ day }: { day: HistoryDay }): ReactElement {
+  const { formatAmount, formatDay } = useFormatter();
+  const totals = sumSavingsByCurrency(day.holds).map(
+    total => `+${formatAmount(total.amountMinor, total.currency)}`,
+  );
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="label" color="textMuted" style={styles.text}>
+        {formatDay(day.startMs)}
+      </AppText>
+      <AppText variant="footnote" weight="semibold" color="textMuted" isTabular style={styles.text}>
+        {totals.join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingTop: 16,
+    paddingBottom: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  text: { flexShrink: 1 },
+});

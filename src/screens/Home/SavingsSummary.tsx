@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { MoneySaved } from '../../components/MoneySaved';
+import { StatusPill } from '../../components/StatusPill';
+import { summarizeSavings } from '../../domain/hold/savings';
+import { getMonthStart } from '../../domain/time/calendar';
+import { useAppData } from '../../libs/hooks/useAppStore';
+import { useClockValue } from '../../libs/hooks/useClockValue';
+import { useFormatter } from '../../libs/hooks/useFormatter';
+
+export function SavingsSummary(): ReactElement {
+  const { t } = useTranslation('home');
+  const { formatAmount } = useFormatter();
+  const holds = useAppData(data => data.holds);
+  const currency = useAppData(data => data.settings.currency);
+  const monthStartMs = useClockValue(getMonthStart);
+
+  const { totalMinor, monthMinor, otherTotals } = summarizeSavings(holds, currency, monthStartMs);
+  const otherAmounts = otherTotals.map(total => formatAmount(total.amountMinor, total.currency));
+  return (
+    <View style={styles.summary}>
+      <MoneySaved amountMinor={totalMinor} currency={currency} />
+      {otherAmounts.length > 0 && (
+        <AppText variant="caption" color="textMuted" isCentered style={styles.otherAmounts}>
+          {t('otherCurrencies', { amounts: otherAmounts.join(' · ') })}
+        </AppText>
+      )}
+      {monthMinor > 0 && (
+        <StatusPill
+          tone="success"
+          label={t('thisMonth', { amount: formatAmount(monthMinor, currency) })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingTop: 8, alignItems: 'center' },
+  otherAmounts: { marginBottom: 8 },
+});

@@ -1,0 +1,3 @@
+export function RenderErrorScreen(): null {
+  return null;
+}

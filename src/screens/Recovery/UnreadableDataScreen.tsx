@@ -1,0 +1,3 @@
+export function UnreadableDataScreen(): null {
+  return null;
+}
