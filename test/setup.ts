@@ -2,3 +2,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+afterEach(() => {
+  jest.useRealTimers();
+});

@@ -1,0 +1,69 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import type { DevControls } from '../devControls';
+import { CURRENCIES_BY_LOCALE } from '../preview/previewOptions';
+import { SCENARIOS } from '../scenarios/scenarios';
+import { DeviceControls } from './DeviceControls';
+import { SelectField } from './Fields';
+
+const POLL_INTERVAL_MS = 200;
+const phoneFrame = document.getElementById('phone') as HTMLIFrameElement;
+
+function restartApp(parameters: Record<string, string>): void {
+  phoneFrame.src = `/app?${new URLSearchParams(parameters)}`;
+}
+
+/** The app replaces its controls each time its frame reloads. */
+function useDevControls(): DevControls | undefined {
+  const [controls, setControls] = useState<DevControls>();
+  useEffect(() => {
+    const timer = setInterval(
+      () => setControls(phoneFrame.contentWindow?.devControls),
+      POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, []);
+  return controls;
+}
+
+function Panel(): ReactElement {
+  const controls = useDevControls();
+  const [options, setOptions] = useState({ locale: 'en-US', textScale: '1' });
+
+  function changeOptions(changes: Partial<typeof options>): void {
+    setOptions({ ...options, ...changes });
+    restartApp({ ...options, ...changes });
+  }
+
+  return (
+    <>
+      <h1>Wantwait preview</h1>
+      <p>
+        Add an item with + or share a product, advance the clock by 72 hours, then tap the
+        notification.
+      </p>
+      <h2>Reset to a scenario</h2>
+      {Object.keys(SCENARIOS).map(scenario => (
+        <button key={scenario} onClick={() => restartApp({ ...options, scenario })}>
+          {scenario}
+        </button>
+      ))}
+      {controls && <DeviceControls controls={controls} />}
+      <h2>System settings</h2>
+      <SelectField
+        label="Locale"
+        options={Object.keys(CURRENCIES_BY_LOCALE)}
+        value={options.locale}
+        onChange={locale => changeOptions({ locale })}
+      />
+      <SelectField
+        label="Text scale"
+        options={['1', '1.5', '2']}
+        value={options.textScale}
+        onChange={textScale => changeOptions({ textScale })}
+      />
+    </>
+  );
+}
+
+createRoot(document.getElementById('panel') as HTMLElement).render(<Panel />);

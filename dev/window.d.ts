@@ -1,0 +1,7 @@
+import type { DevControls } from './devControls';
+
+declare global {
+  interface Window {
+    devControls?: DevControls;
+  }
+}

@@ -1,0 +1,81 @@
+import { SAMPLE_PRODUCTS, SAMPLE_SHARES } from '../../dev/samples/sampleProducts';
+import {
+  callControl,
+  fillNewHold,
+  getField,
+  pressButtons,
+  setDeviceState,
+} from '../support/previewPage';
+import { defineScreenshot } from './defineScreenshot';
+
+const free = { scenario: 'free' };
+
+async function sharePayload(page, payload, expectedStatus) {
+  await callControl(page, 'enqueueSharePayload', payload);
+  await page.getByText(expectedStatus).waitFor();
+}
+
+async function shareProduct(page) {
+  await sharePayload(page, SAMPLE_SHARES.Product, 'Price from the page');
+  await page.getByRole('button', { name: 'Photo, Change' }).waitFor();
+}
+
+function defineSheetScreenshot(name, options, buttonName) {
+  defineScreenshot(name, options, async page => {
+    await shareProduct(page);
+    await pressButtons(page, buttonName);
+  });
+}
+
+function defineCameraScreenshot(name, deviceState, ...buttonNames) {
+  defineScreenshot(name, free, async page => {
+    await setDeviceState(page, deviceState);
+    await pressButtons(page, 'Add a hold', 'Photo, Add', 'Take a photo', ...buttonNames);
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+  });
+}
+
+defineScreenshot('capture-empty', free, page => pressButtons(page, 'Add a hold'));
+defineScreenshot('capture-filled', free, shareProduct);
+defineScreenshot('capture-large-text', { ...free, textScale: '2' }, shareProduct);
+defineScreenshot('capture-uncertain', free, page =>
+  sharePayload(page, SAMPLE_SHARES['Uncertain price'], 'Check this price'),
+);
+defineScreenshot('capture-no-price', free, page =>
+  sharePayload(page, SAMPLE_SHARES['No price'], 'No price found'),
+);
+defineScreenshot('capture-duplicate', free, page =>
+  sharePayload(page, { url: SAMPLE_PRODUCTS.satchel.url }, 'Price from the page'),
+);
+defineScreenshot('capture-edit', { scenario: 'edge-cases' }, page =>
+  pressButtons(page, /25d left/, 'Edit'),
+);
+defineScreenshot('capture-reading', free, async page => {
+  await setDeviceState(page, { networkDelayMs: 600_000 });
+  await sharePayload(page, SAMPLE_SHARES.Product, 'Reading the page');
+});
+defineScreenshot('capture-offline', free, async page => {
+  await setDeviceState(page, { isOnline: false });
+  await sharePayload(page, SAMPLE_SHARES.Product, 'offline');
+});
+defineScreenshot('capture-errors', free, async page => {
+  await fillNewHold(page, '', '1.299');
+  await getField(page, 'Link').fill('lamp');
+  await pressButtons(page, 'Save');
+});
+defineScreenshot('capture-write-failure', free, async page => {
+  await fillNewHold(page, 'Garden chair', '59');
+  await setDeviceState(page, { storageFault: 'write' });
+  await pressButtons(page, 'Save');
+});
+
+defineSheetScreenshot('capture-sheet-goal', { scenario: 'plus' }, /Counts toward/);
+defineSheetScreenshot('capture-sheet-cooldown', { scenario: 'plus' }, /^Wait/);
+defineSheetScreenshot('capture-sheet-photo', free, 'Photo, Change');
+defineSheetScreenshot('capture-sheet-note', free, 'Note, Add');
+defineSheetScreenshot('capture-sheet-close', free, 'Close');
+
+defineCameraScreenshot('camera', {});
+defineCameraScreenshot('camera-review', {}, 'Take photo');
+defineCameraScreenshot('camera-denied', { cameraPermission: 'denied' });
+defineCameraScreenshot('camera-unavailable', { hasCamera: false });
