@@ -12,9 +12,10 @@ export interface PriceMatch extends ParsedPrice {
   endIndex: number;
 }
 
-/** Symbols and ISO codes that are also words, units or model names: "TOP 100", "6 ft", "EOS R5". */
-const WORD_LIKE_SYMBOL =
-  /^(?:r|rm|rp|rs|ft|fr|tl|s\/|all|amd|bam|bob|cop|cup|dop|gel|mad|mop|pen|sos|top|try)$/i;
+/** Symbols that are also units or model names, as in "6 Ft" and "EOS R5". */
+const UNIT_LIKE_SYMBOL = /^(?:r|rm|rp|rs|ft|fr|tl|s\/)$/i;
+/** ISO codes that are also words, as in "TOP 100". */
+const WORD_LIKE_CODE = /^(?:all|amd|bam|bob|cop|cup|dop|gel|mad|mop|pen|php|sos|top|try)$/i;
 const PRICE_FORMATTED_AMOUNT = /[., ']\d{2,3}$/;
 const LEADING_AMOUNT = new RegExp(`^ ?(?:${AMOUNT_PATTERN.source})`);
 const AMOUNTS = new RegExp(AMOUNT_PATTERN, 'g');
@@ -22,12 +23,13 @@ const LINES_WITH_DIGITS = /^[^\d\n]*\d.*/gm;
 const MAX_AMOUNT_LENGTH = 24;
 
 function isCurrencyUse(symbol: CurrencySymbol, amountText: string, line: string): boolean {
+  const isUnitLike = UNIT_LIKE_SYMBOL.test(symbol.text);
+  if (!isUnitLike && !WORD_LIKE_CODE.test(symbol.text)) {
+    return true;
+  }
   const isWholeLine = symbol.length + amountText.length === line.length;
   const isLowercase = symbol.text === symbol.text.toLowerCase();
-  return (
-    !WORD_LIKE_SYMBOL.test(symbol.text) ||
-    (!isLowercase && (isWholeLine || PRICE_FORMATTED_AMOUNT.test(amountText)))
-  );
+  return !isLowercase && (PRICE_FORMATTED_AMOUNT.test(amountText) || (isUnitLike && isWholeLine));
 }
 
 /** In "Pack of 2 $19.99" the symbol belongs to the next amount; in "259 € 299 €" it does not. */

@@ -24,9 +24,11 @@ const FOLLOWING_LABELS = {
   saving:
     /(?:off|coupon|voucher|credit|cash ?back|rabatt|de (?:réduction|remise|descuento|desconto))\b/,
   shipping: /(?:for )?(?:shipping|delivery|postage|versand)\b(?! calculated| included|:)/,
+  magnitude: /\n?(?:[mb]|tr)illion\b|(?:[kmbt]|bn)(?:\n|$)/,
+  subscription: /\n?(?:monthly|(?:when )?billed)\b/,
   orderThreshold: /or more\b|d'achats?\b/,
   unitPriceOrInstallment:
-    /(?:\/|per |pro |par |a |al )\s?\d* ?(?:mo|month|monat|mois|mes|week|wk|year|yr|k?g|ml|l|lit(?:er|re)|(?:fl )?oz|ounce|lb|m|count|serving)\b/,
+    /(?:\n?\/|\n?per |pro |par |a |al )\s?\d* ?(?:mo|month|monat|mois|mes|week|wk|year|yr|k?g|ml|l|lit(?:er|re)|(?:fl )?oz|ounce|lb|m|count|serving|user|seat)\b/,
 };
 
 function joinPatterns(patterns: Record<string, RegExp>): string {

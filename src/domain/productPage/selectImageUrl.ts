@@ -1,7 +1,7 @@
+import { isWebUrl } from '../link/parseLink';
 import { hasProductOpenGraphType } from './classifyPage';
 import type { PageDocument } from './document/pageDocument';
 import { getAttribute, getMetaContent } from './document/queryDocument';
-import { parseWebUrl } from './parseWebUrl';
 import { getSimilarity, splitWords } from './title/compareWords';
 
 interface ImageEvidence {
@@ -19,13 +19,19 @@ const MIN_ALT_SIMILARITY = 0.6;
 const UNUSABLE_ADDRESS =
   /\.svg(?:$|\?)|(?:placeholder|no[-_]?image)[^/]*$|\/logo(?:[-_@]?[\dx]+)?\.\w+(?:$|\?)|^https?:(?!\/\/)/i;
 
+function resolveAddress(address: string, pageUrl: URL | null): string | null {
+  try {
+    return new URL(address.replaceAll('&amp;', '&'), pageUrl?.href).href;
+  } catch {
+    return null;
+  }
+}
+
 function findUsableUrl(document: PageDocument, addresses: (string | null)[]): string | null {
   for (const address of addresses) {
-    if (address && !UNUSABLE_ADDRESS.test(address)) {
-      const url = parseWebUrl(address.replaceAll('&amp;', '&'), document.url?.href);
-      if (url !== null) {
-        return url.href;
-      }
+    const url = address && !UNUSABLE_ADDRESS.test(address) && resolveAddress(address, document.url);
+    if (url && isWebUrl(url)) {
+      return url;
     }
   }
   return null;

@@ -8,7 +8,7 @@ const PRICE_CONNECTOR =
   /(?:^| )(?:for only|for|only|now|at|für|pour|por|seharga|dengan potongan|за|[-–—|]) | ?[(（]/gi;
 const LEADING_DISCOUNT = /^\d+% ?(?:off\b|!)/i;
 const PRICE_CLAUSE_LENGTH = 32;
-const OUTER_PUNCTUATION = /^[\s,.:;!|)>–—-]+|[\s,:;|(<–—-]+$/g;
+const OUTER_PUNCTUATION = /^(?:[\s,:;!|)>–—]|[.-](?!\w))+|[\s,:;|(<–—-]{1,8}$/g;
 const QUOTED_TEXT = /^["“「]([^"“”「」]+)["”」]$/;
 
 function startsWithPrice(text: string): boolean {

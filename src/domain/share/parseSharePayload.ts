@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../hold/hold';
-import { parseWebUrl } from '../productPage/parseWebUrl';
+import { getDisplayHost, parseLink } from '../link/parseLink';
 import { removeShopName } from '../productPage/title/removeShopName';
 import { collapseWhitespace } from '../text/collapseWhitespace';
 import { truncateText } from '../text/truncateText';
@@ -14,16 +14,16 @@ interface ParsedSharePayload {
   price: { decimalAmount: string; currency: string | null } | null;
 }
 
-function findUrl({ text = '', subject = '', url = '' }: SharedContent): URL | null {
-  return parseWebUrl(url) ?? parseWebUrl(findFirstLink(text) ?? findFirstLink(subject) ?? '');
+function findUrl({ text = '', subject = '', url = '' }: SharedContent): string | null {
+  return parseLink(url) ?? parseLink(findFirstLink(text) ?? findFirstLink(subject) ?? '');
 }
 
-function findTitle({ text = '', subject = '' }: SharedContent, url: URL | null): string | null {
+function findTitle({ text = '', subject = '' }: SharedContent, url: string | null): string | null {
   if (url === null) {
     return collapseWhitespace(getProseLines(text.trim() || subject).join(' '));
   }
   const title = findSharedTitle(text) ?? findSharedTitle(subject);
-  return title && removeShopName(title, { hostname: url.hostname });
+  return title && removeShopName(title, { hostname: getDisplayHost(url) });
 }
 
 function findPrice(payload: SharedContent): ParsedSharePayload['price'] {
@@ -43,7 +43,7 @@ export function parseSharePayload(payload: SharedContent): ParsedSharePayload {
   const url = findUrl(payload);
   const title = findTitle(payload, url);
   return {
-    url: url?.href ?? null,
+    url,
     title: title ? truncateText(title, MAX_TITLE_LENGTH) : null,
     price: findPrice(payload),
   };

@@ -4,8 +4,9 @@ import { createDocumentHandler } from './createDocumentHandler';
 import type { PageDocument } from './pageDocument';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-/** Hermes parses this many characters of the densest markup in well under 50 ms. */
-const CHUNK_LENGTH = 24 * 1024;
+/** Hermes parses this many characters of dense markup in about 30 ms. */
+export const CHUNK_LENGTH = 24 * 1024;
+const CHECK_INTERVAL_LENGTH = 3 * CHUNK_LENGTH;
 
 /** Indexes `html` in chunks, yielding between them, and stops once `isSufficient` returns true. */
 export async function parseDocument(
@@ -32,14 +33,20 @@ export async function parseDocument(
     decodeEntities: false,
     detachStrings: false,
   });
+  if (html.length <= CHUNK_LENGTH) {
+    parser.end(html);
+    return document;
+  }
   for (let offset = 0; offset < html.length; offset += CHUNK_LENGTH) {
-    if (offset > 0) {
-      if (isSufficient(document)) {
+    parser.write(html.slice(offset, offset + CHUNK_LENGTH));
+    await yieldToEventLoop();
+    if (offset % CHECK_INTERVAL_LENGTH === 0) {
+      const canStop = isSufficient(document);
+      await yieldToEventLoop();
+      if (canStop) {
         return document;
       }
-      await yieldToEventLoop();
     }
-    parser.write(html.slice(offset, offset + CHUNK_LENGTH));
   }
   parser.end();
   return document;

@@ -24,10 +24,6 @@ export function hasSameAmount(first: ParsedPrice, second: ParsedPrice): boolean 
   return Math.abs(Number(first.decimalAmount) - Number(second.decimalAmount)) < 0.005;
 }
 
-export function hasPricedOffer(offers: Offer[]): boolean {
-  return offers.some(offer => offer.price !== null);
-}
-
 export function withLowConfidence(price: ParsedPrice): PriceCandidate {
   return { ...price, confidence: 'low' };
 }

@@ -1,71 +1,11 @@
-import { classifyPage, type PageType } from '../classifyPage';
-import type { PageDocument, PageElement } from '../document/pageDocument';
+import { classifyPage } from '../classifyPage';
 import type { ExtractedPrice } from '../extractProduct';
-import { withLowConfidence, type PriceCandidate, type ProductData } from '../offers/offer';
-import type { OfferSelection } from '../offers/selectOffer';
+import { withLowConfidence, type PriceCandidate } from '../offers/offer';
 import { isAmazonPage } from '../sources/extractAmazonProduct';
-import {
-  extractVisiblePrice,
-  isInProductGrid,
-  type VisiblePrice,
-} from '../sources/extractVisiblePrice';
-import { isMarkedAsPrice } from '../visible/elementRules';
-import { getProductSection, hasCartButton } from '../visible/productSection';
+import { extractVisiblePrice, type VisiblePrice } from '../sources/extractVisiblePrice';
+import { isOfferForPage, isVisiblePriceForPage, type PriceEvidence } from './priceEvidence';
 import { reconcilePrices } from './reconcilePrices';
 import { resolveCurrency } from './resolveCurrency';
-
-interface PriceEvidence {
-  document: PageDocument;
-  heading: PageElement | null;
-  products: ProductData[];
-  selection: OfferSelection | null;
-}
-
-/** On a page that declares no product, a price more text segments from the heading is a teaser's. */
-const MAX_UNDECLARED_PRICE_DISTANCE = 50;
-
-function isCaptionOfHeading({ price }: VisiblePrice): boolean {
-  return price.segmentIndex <= 1 && (price.precedingText + price.followingText).trim() === '';
-}
-
-function canAddToCart({ document, heading }: PriceEvidence): boolean {
-  return heading !== null && hasCartButton(getProductSection(document, heading));
-}
-
-/** Shops also nest products under category paths, and plugins mark product pages as articles. */
-function isOfferForPage(evidence: PriceEvidence, pageType: PageType): boolean {
-  switch (pageType) {
-    case 'article':
-      return evidence.products.length > 0 && canAddToCart(evidence);
-    case 'listing':
-      return evidence.products.length > 0 && evidence.selection?.price.confidence === 'high';
-    default:
-      return true;
-  }
-}
-
-function isDeclaredUnavailable({ products }: PriceEvidence): boolean {
-  const offers = products.flatMap(product => product.offers);
-  return offers.length > 0 && offers.every(offer => !offer.isAvailable);
-}
-
-function isVisiblePriceForPage(
-  evidence: PriceEvidence,
-  pageType: PageType,
-  visible: VisiblePrice,
-): boolean {
-  if (pageType === 'article' || pageType === 'listing' || isDeclaredUnavailable(evidence)) {
-    return false;
-  }
-  if (evidence.products.length > 0) {
-    return true;
-  }
-  const { element, segmentIndex } = visible.price;
-  const isForSale =
-    segmentIndex <= MAX_UNDECLARED_PRICE_DISTANCE &&
-    (isMarkedAsPrice(element) || canAddToCart(evidence) || isCaptionOfHeading(visible));
-  return (pageType === 'product' || isForSale) && !isInProductGrid(visible);
-}
 
 function selectCandidate(
   evidence: PriceEvidence,

@@ -7,14 +7,10 @@ import { extractWooCommerceOffers } from '../sources/extractWooCommerceOffers';
 
 /** Many themes describe only the default variant or a range, while the platform lists them all. */
 function knowsMoreVariants(platform: OfferSelection, product: OfferSelection): boolean {
-  const hasOtherPrice = platform.possiblePrices.some(price => !hasSameAmount(price, product.price));
-  if (product.isVariantSelected) {
-    return false;
+  if (platform.isVariantSelected) {
+    return !product.isVariantSelected;
   }
-  return (
-    platform.isVariantSelected ||
-    (hasOtherPrice && product.offerCount === 1 && platform.offerCount > 1)
-  );
+  return product.offerCount === 1 && platform.price.confidence === 'low';
 }
 
 function isFormerPriceInMetaTags(document: PageDocument, { price }: OfferSelection): boolean {

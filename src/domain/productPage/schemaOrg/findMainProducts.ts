@@ -11,8 +11,12 @@ const MIN_NAME_COVERAGE = 0.75;
 const MIN_SOLE_NAME_SIMILARITY = 0.25;
 
 /** Tickets, books and courses have offers without being of the type `Product`. */
-export function isPurchasable(node: JsonObject): boolean {
+function isPurchasable(node: JsonObject): boolean {
   return node.offers !== undefined || isProductNode(node);
+}
+
+function readAddress(product: JsonObject): string | null {
+  return readString(product.url ?? readObjects(product.offers)[0]?.url);
 }
 
 function findMatchingProducts(
@@ -25,8 +29,8 @@ function findMatchingProducts(
     const name = readName(product);
     const words = splitWords(name ?? '');
     const matchingTitles = titles.filter(title => getCoverage(words, title) >= MIN_NAME_COVERAGE);
-    const address = readString(product.url ?? readObjects(product.offers)[0]?.url);
-    const isAtPageUrl = isProductNode(product) && scoreAddress(address) > 0;
+
+    const isAtPageUrl = isProductNode(product) && scoreAddress(readAddress(product)) > 0;
     return { product, name, score: Number(isAtPageUrl) + getSimilarity(words, matchingTitles) };
   });
   const maxScore = Math.max(...matches.map(({ score }) => score));
@@ -55,10 +59,13 @@ export function findMainProducts(
   if (matchingProducts.length > 0) {
     return matchingProducts;
   }
-  // A page's only product is its main one, unless the heading names something else.
+  // A page's only product is its main one, unless its name or address points to another page.
   const products = purchasableNodes.filter(isProductNode);
   const [name, ...otherNames] = new Set(products.map(readName));
   const isUnrelated =
-    heading !== null && name && getSimilarity(splitWords(name), titles) < MIN_SOLE_NAME_SIMILARITY;
+    heading !== null &&
+    name &&
+    (products.some(readAddress) ||
+      getSimilarity(splitWords(name), titles) < MIN_SOLE_NAME_SIMILARITY);
   return otherNames.length > 0 || isUnrelated ? [] : products;
 }

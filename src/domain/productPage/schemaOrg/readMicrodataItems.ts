@@ -1,6 +1,8 @@
 import type { JsonObject } from '../document/json';
 import type { PageDocument, PageElement } from '../document/pageDocument';
-import { findClosest, getAttribute, getText } from '../document/queryDocument';
+import { findClosest, getAttribute, getText, getTextNodes } from '../document/queryDocument';
+import { isStruckOut, MAX_PRICE_TEXT_NODE_COUNT } from '../visible/elementRules';
+import { joinTextNodes } from '../visible/joinTextNodes';
 
 const USED_PROPERTY =
   /\b(?:name|image|contentUrl|url|sku|hasVariant|offers|offerCount|availability|price(?:Currency|Specification|Type)?|lowPrice|highPrice|referenceQuantity)\b/g;
@@ -14,7 +16,14 @@ function readValue(document: PageDocument, element: PageElement, property: strin
   // Shops put `name` on links, where the standard would make it the link's address.
   const attributeNames = property === 'name' ? ['content'] : VALUE_ATTRIBUTES;
   const attributeName = attributeNames.find(name => element.attributes[name]);
-  return (attributeName && getAttribute(element, attributeName)) ?? getText(document, element);
+  if (attributeName !== undefined) {
+    return getAttribute(element, attributeName) ?? '';
+  }
+  if (property !== 'price') {
+    return getText(document, element);
+  }
+  const textNodes = getTextNodes(document, element).slice(0, MAX_PRICE_TEXT_NODE_COUNT);
+  return joinTextNodes(textNodes.filter(node => !isStruckOut(node.parent))).text;
 }
 
 /** Converts each microdata item to the shape of a JSON-LD node, keyed by its element. */

@@ -5,6 +5,7 @@ import { createAddressScorer } from './createAddressScorer';
 import { hasType, readImageAddresses, resolveNodes } from './schemaNode';
 
 const UNAVAILABLE = /out ?of ?stock|sold ?out|discontinued/i;
+const DISCONTINUED = /discontinued/i;
 const NON_CURRENT_PRICE_TYPE = /list|strikethrough|msrp|srp|minimumadvertised|regular/i;
 const CHARGE_TYPE = /ChargeSpecification$/i;
 
@@ -31,8 +32,11 @@ function readSinglePrice(offer: JsonObject): PriceCandidate | null {
   return readPrice(offer, specification) ?? readPrice(specification, offer);
 }
 
-/** An `AggregateOffer` stands for its cheapest and its dearest variant. */
+/** An `AggregateOffer` stands for two offers, at its lowest and its highest price. */
 function readPrices(offer: JsonObject): (PriceCandidate | null)[] {
+  if (DISCONTINUED.test(readString(offer.availability) ?? '')) {
+    return [null];
+  }
   const price = readSinglePrice(offer);
   if (offer.lowPrice === undefined) {
     return [price];

@@ -24,7 +24,8 @@ export interface VisiblePrice {
 
 /** More text than this around an amount makes its line a sentence, not a price tag. */
 const MAX_LABEL_LENGTH = 32;
-const NEARBY_SEGMENT_COUNT = 20;
+/** A price within this many text segments of the heading is close to it. */
+export const NEARBY_SEGMENT_COUNT = 20;
 const MIN_GRID_CARD_COUNT = 3;
 const TAX_INCLUDED_LABEL = /^ ?\(?(?:in[ck]l?(?:uding)?\.? ?(?:vat|gst|tax|mwst|btw)|ttc)\b/i;
 
@@ -74,7 +75,8 @@ function findPriceAboveHeading(document: PageDocument, heading: PageElement): Vi
       precedingText + followingText === '' || isMarkedAsPrice(element),
   );
   const price = selectPriceTag(displayedPrices);
-  return price && { price, displayedPrices, followsListingControls: false };
+  const isOnlyPrice = price !== null && displayedPrices.every(other => areNeighbors(other, price));
+  return isOnlyPrice ? { price, displayedPrices, followsListingControls: false } : null;
 }
 
 /** Finds the price tag below the main heading, or directly above it if none is close below. */

@@ -1,11 +1,12 @@
 import type { PageDocument, PageElement } from '../document/pageDocument';
 import { getText } from '../document/queryDocument';
+import { findAmazonHeading, isAmazonPage } from '../sources/extractAmazonProduct';
 import { getSimilarity, splitWords } from './compareWords';
 import { getPageTitles, getShop } from './getPageTitles';
 import { isShopName } from './removeShopName';
 
 const MIN_H1_SIMILARITY = 0.2;
-const MIN_NAME_SIMILARITY = 0.6;
+const MIN_H2_SIMILARITY = 0.6;
 const MAX_SEARCHED_NODE_COUNT = 1500;
 
 /** Finds the title in a page that styles an ordinary element as its heading. */
@@ -17,6 +18,9 @@ function findTitleElement(document: PageDocument, titles: string[]): PageElement
 
 /** Finds the heading that names the page's subject, among logos, banners and section titles. */
 export function findMainHeading(document: PageDocument): PageElement | null {
+  if (isAmazonPage(document)) {
+    return findAmazonHeading(document);
+  }
   const titles = getPageTitles(document);
   const references = [...titles, document.url?.pathname ?? ''].map(splitWords);
   const shop = getShop(document);
@@ -33,14 +37,9 @@ export function findMainHeading(document: PageDocument): PageElement | null {
     )?.element;
   return (
     findHeading('h1', MIN_H1_SIMILARITY) ??
-    findHeading('h2', MIN_NAME_SIMILARITY) ??
+    findHeading('h2', MIN_H2_SIMILARITY) ??
     findTitleElement(document, titles) ??
     findHeading('h1', 0) ??
     null
   );
-}
-
-export function isHeadingOf(document: PageDocument, heading: PageElement, name: string): boolean {
-  const headingWords = splitWords(getText(document, heading));
-  return getSimilarity(splitWords(name), [headingWords]) >= MIN_NAME_SIMILARITY;
 }

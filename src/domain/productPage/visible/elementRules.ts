@@ -3,7 +3,7 @@ import { containsElement, findClosest } from '../document/queryDocument';
 
 const MAX_LABEL_LENGTH = 200;
 /** An element with more text nodes than this wraps more than one price. */
-const MAX_PRICE_TEXT_NODE_COUNT = 6;
+export const MAX_PRICE_TEXT_NODE_COUNT = 6;
 
 const STRUCK_OUT_ELEMENTS = new Set(['del', 's', 'strike']);
 const NON_CONTENT_ELEMENTS = new Set(['dialog', 'footer', 'nav', 'noscript', 'select', 'template']);
@@ -18,6 +18,7 @@ const UNRELATED_WORDS =
   /\b(?:related|up ?sells?|cross ?sells?|recommend\w*|similar|recently|sponsored|mini ?cart|cart drawer|facets?|filters?)\b/;
 const CHARGE_WORDS =
   /\b(?:shipping|delivery|instal?lments?|financ\w+|klarna|afterpay|affirm|unit price|per unit|savings?|warranty)\b/;
+const CART_BUTTON_WORDS = /add ?(?:to ?)?(?:cart|bag|basket)/;
 const HIDDEN_CLASS = /(?:^| )(?:hidden|hide|d-none|aok-hidden)(?: |$)/;
 const RESPONSIVE_DISPLAY_CLASS = /[:-](?:block|flex|grid|inline)/;
 
@@ -46,7 +47,8 @@ function isPriceSized({ textStartIndex, textEndIndex }: PageElement): boolean {
 }
 
 function hasWrapper(element: PageElement, predicate: (wrapper: PageElement) => boolean): boolean {
-  return findClosest(element, wrapper => isPriceSized(wrapper) && predicate(wrapper)) !== null;
+  const wrapper = findClosest(element, ancestor => !isPriceSized(ancestor) || predicate(ancestor));
+  return wrapper !== null && isPriceSized(wrapper);
 }
 
 function hasWrapperLabel(element: PageElement, words: RegExp): boolean {
@@ -87,6 +89,16 @@ export function isMarkedAsSalePrice(element: PageElement): boolean {
 
 export function isMarkedAsCharge(element: PageElement): boolean {
   return hasWrapperLabel(element, CHARGE_WORDS);
+}
+
+export function isMarkedAsCartButton(element: PageElement): boolean {
+  return hasWrapperLabel(element, CART_BUTTON_WORDS);
+}
+
+export function isInLink(element: PageElement): boolean {
+  return (
+    findClosest(element, ({ attributes }) => /^(?:https?:|\/)/.test(attributes.href ?? '')) !== null
+  );
 }
 
 /** Returns whether `element` is hidden or in a section, apart from `anchor`, about other things. */

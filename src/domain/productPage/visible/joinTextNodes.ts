@@ -18,11 +18,17 @@ interface TextFragment {
 
 /** An amount in longer text is part of a description or a review. */
 const MAX_SEGMENT_LENGTH = 100;
+const MAX_RAW_SEGMENT_LENGTH = 400;
 const MAX_SYMBOL_LENGTH = 4;
 
 const INTEGER_END = /(?:^|[^\d.,])\d+(?:[.,]\d{3})* ?[.,€]?$/;
 const FRACTION = /^(?:[.,]|[.,€]? ?\d{2}(?: ?[^\d\s%]{1,3})?)$/;
 const FRACTION_CLASS = /cents|decimal|fraction|penn(?:y|ies)/i;
+
+function getShortText({ rawText }: TextNode): string {
+  const text = rawText.trim().length <= MAX_RAW_SEGMENT_LENGTH ? decodeText(rawText) : null;
+  return text !== null && text.length <= MAX_SEGMENT_LENGTH ? text : '…';
+}
 
 function isSymbol(text: string): boolean {
   return text.length <= MAX_SYMBOL_LENGTH && getCurrenciesForSymbol(text).length > 0;
@@ -61,8 +67,7 @@ function getSeparator(previousText: string, text: string, node: TextNode): strin
 function mergeFractions(textNodes: TextNode[]): TextFragment[] {
   const fragments: TextFragment[] = [];
   for (const node of textNodes) {
-    const fullText = decodeText(node.rawText);
-    const text = fullText.length > MAX_SEGMENT_LENGTH ? '…' : fullText;
+    const text = getShortText(node);
     const previous = fragments.at(-1);
     if (previous !== undefined && isFractionOf(previous.text, text, node)) {
       previous.text = appendFraction(previous.text, text);

@@ -1,4 +1,5 @@
 import type { PageDocument, PageElement, TextNode } from '../document/pageDocument';
+import { isMarkedAsCartButton } from './elementRules';
 
 /** The number of text nodes after and before the main heading that count as next to it. */
 const FOLLOWING_NODE_COUNT = 120;
@@ -37,7 +38,10 @@ export function getTextAboveHeading(document: PageDocument, heading: PageElement
 }
 
 export function hasCartButton(textNodes: TextNode[]): boolean {
-  return findPhraseIndex(textNodes, CART_BUTTON_LABEL) !== -1;
+  return (
+    findPhraseIndex(textNodes, CART_BUTTON_LABEL) !== -1 ||
+    textNodes.some(node => isMarkedAsCartButton(node.parent))
+  );
 }
 
 export function hasUnavailableNotice(textNodes: TextNode[]): boolean {
