@@ -21,6 +21,13 @@ export interface QueuedShare extends SharePayload {
   html?: string;
 }
 
+interface SharedFile {
+  name: string;
+  mimeType: string;
+  /** One character per byte. */
+  content: string;
+}
+
 /** The simulated phone: everything that the fakes read and record. It is plain JSON. */
 export interface FakeDeviceState {
   clockOffsetMs: number;
@@ -43,6 +50,11 @@ export interface FakeDeviceState {
   libraryPhotoUri: string | null;
   photoUrisByPath: Record<string, string>;
   temporaryPhotoUris: string[];
+
+  shareOutcome: 'shared' | 'cancelled';
+  sharedFiles: SharedFile[];
+  /** The file that the user picks, with one character per byte, or null when they cancel. */
+  pickedFileContent: string | null;
 
   shareQueue: QueuedShare[];
   pageHtmlByUrl: Record<string, string>;
@@ -75,6 +87,9 @@ export function createFakeDevice(overrides: Partial<FakeDeviceState> = {}): Fake
     libraryPhotoUri: getSampleImageUri('satchel'),
     photoUrisByPath: {},
     temporaryPhotoUris: [],
+    shareOutcome: 'shared',
+    sharedFiles: [],
+    pickedFileContent: null,
     shareQueue: [],
     pageHtmlByUrl: {},
     networkDelayMs: 0,

@@ -3,6 +3,7 @@ import type { PhotoLibrary } from '../../src/services/photoLibrary.service';
 import type { PhotoStorage } from '../../src/services/photoStorage.service';
 import { resolveSampleImageUrl } from '../samples/sampleImages';
 import type { FakeDevice } from './fakeDevice';
+import { createImageDataUri } from './fakeFileHost';
 import { simulateRequest } from './fakeNetwork';
 
 /** A URI that no image loads from, as for a file that does not exist. */
@@ -23,7 +24,10 @@ export function createFakePhotoLibrary(device: FakeDevice): PhotoLibrary {
   };
 }
 
-export function createFakePhotoStorage(device: FakeDevice): PhotoStorage {
+export function createFakePhotoStorage(
+  device: FakeDevice,
+  readTemporaryFile: (uri: string) => Uint8Array,
+): PhotoStorage {
   async function addPhoto(uri: string): Promise<string> {
     const imagePath = `${createUuid()}.jpg`;
     device.setState(state => ({ photoUrisByPath: { ...state.photoUrisByPath, [imagePath]: uri } }));
@@ -32,14 +36,17 @@ export function createFakePhotoStorage(device: FakeDevice): PhotoStorage {
 
   return {
     savePhoto: addPhoto,
-    copyPhoto: addPhoto,
+    copyPhoto: async sourceUri => addPhoto(createImageDataUri(readTemporaryFile(sourceUri))),
     async downloadPhoto(url) {
       if (!(await simulateRequest(device, url))) {
         throw new Error(`Download of url "${url}" failed: the device is offline`);
       }
       return addPhoto(resolveSampleImageUrl(url));
     },
-    getPhotoUri: imagePath => device.getState().photoUrisByPath[imagePath] ?? MISSING_PHOTO_URI,
+    getPhotoUri(imagePath) {
+      const uri = device.getState().photoUrisByPath[imagePath];
+      return uri === undefined ? MISSING_PHOTO_URI : `${uri}#${imagePath}`;
+    },
     listPhotos: async () => Object.keys(device.getState().photoUrisByPath),
     async deletePhoto(imagePath) {
       const { [imagePath]: deletedUri, ...photoUrisByPath } = device.getState().photoUrisByPath;

@@ -11,6 +11,8 @@ import { createFakeBrowser } from './fakeBrowser';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeClock } from './fakeClock';
 import { openExternalDestination, type FakeDevice } from './fakeDevice';
+import { createDeviceFileHost, type FakeFileHost } from './fakeFileHost';
+import { createFakeFileTransfer, type FakeFileTransfer } from './fakeFileTransfer';
 import { createFakeConnectivity, createFakePageFetcher } from './fakeNetwork';
 import { createFakePhotoLibrary, createFakePhotoStorage } from './fakePhotos';
 import { createFakeShareReceiver } from './fakeShareReceiver';
@@ -18,6 +20,7 @@ import { addStorageFaults } from './fakeStorage';
 
 /** The services, with the means to raise the events that the system would. */
 export interface FakeServices extends Services {
+  fileTransfer: FakeFileTransfer;
   notifier: FakeNotifier;
   emitAppStateChange(status: AppStateStatus): void;
   emitDeepLink(url: string): void;
@@ -28,14 +31,16 @@ interface FakeServicesOptions {
   appInfo: AppInfo;
   baseClock: Clock;
   storage: KeyValueStorage;
+  fileHost?: FakeFileHost;
 }
 
 /** Creates the services of one app process. `device` and `storage` outlive it. */
 export function createFakeServices(
   device: FakeDevice,
-  { appInfo, baseClock, storage }: FakeServicesOptions,
+  { appInfo, baseClock, storage, fileHost = createDeviceFileHost(device) }: FakeServicesOptions,
 ): FakeServices {
   const clock = createFakeClock(device, baseClock);
+  const fileTransfer = createFakeFileTransfer(fileHost);
   const appStateChanges = createEmitter<AppStateStatus>();
   const deepLinks = createEmitter<string>({ isBuffered: true });
   let backgroundTask: (() => Promise<void>) | null = null;
@@ -56,6 +61,7 @@ export function createFakeServices(
     camera: createFakeCamera(device),
     clock,
     connectivity: createFakeConnectivity(device),
+    fileTransfer,
     haptics: { playSuccess: countHaptic, playSelection: countHaptic },
     keyValueStorage: addStorageFaults(device, storage),
     linking: {
@@ -67,7 +73,7 @@ export function createFakeServices(
     notifier: createFakeNotifier(device, clock),
     pageFetcher: createFakePageFetcher(device),
     photoLibrary: createFakePhotoLibrary(device),
-    photoStorage: createFakePhotoStorage(device),
+    photoStorage: createFakePhotoStorage(device, fileTransfer.readTemporaryFile),
     shareReceiver: createFakeShareReceiver(device),
     splashScreen: { hide() {} },
     widget: {

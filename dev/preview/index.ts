@@ -4,6 +4,7 @@ import { registerApp } from '../../src/registerApp';
 import { createClock } from '../../src/services/device/createClock';
 import { createDevControls } from '../devControls';
 import { createFakeServices } from '../fakes/fakeServices';
+import { browserFileHost } from './browserFileHost';
 import { createPhoneFrame } from './PhoneFrame';
 import { readPreviewOptions } from './previewOptions';
 import { loadPreviewState } from './previewState';
@@ -12,7 +13,12 @@ import { simulateTextScale } from './simulateTextScale';
 async function startPreview(): Promise<void> {
   const { appInfo, scenarioName, textScale } = readPreviewOptions();
   const { device, storage } = await loadPreviewState(scenarioName);
-  const services = createFakeServices(device, { appInfo, baseClock: createClock(), storage });
+  const services = createFakeServices(device, {
+    appInfo,
+    baseClock: createClock(),
+    storage,
+    fileHost: browserFileHost,
+  });
   if (textScale !== 1) {
     simulateTextScale(textScale);
   }
