@@ -10,6 +10,7 @@ import { DecisionScreen } from '../screens/Decision/DecisionScreen';
 import { GoalDetailScreen } from '../screens/Goals/GoalDetailScreen';
 import { GoalFormScreen } from '../screens/Goals/GoalFormScreen';
 import { HoldDetailScreen } from '../screens/HoldDetail/HoldDetailScreen';
+import { ImportScreen } from '../screens/Import/ImportScreen';
 import { PrivacyScreen } from '../screens/Legal/PrivacyScreen';
 import { TermsScreen } from '../screens/Legal/TermsScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="HoldDetail" getComponent={() => HoldDetailScreen} />
             <Stack.Screen name="GoalDetail" getComponent={() => GoalDetailScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
             <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
             <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>

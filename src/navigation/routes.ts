@@ -35,6 +35,7 @@ export type RootStackParamList = {
   GoalForm: { goalId: string } | undefined;
   Paywall: { reason: PaywallReason };
   Settings: undefined;
+  Import: undefined;
   Privacy: undefined;
   Terms: undefined;
 };

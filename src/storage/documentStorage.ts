@@ -22,16 +22,35 @@ export async function readDocuments(storage: KeyValueStorage): Promise<Documents
   return documents;
 }
 
-/** Replaces the given documents in one atomic write. */
+/**
+ * Reads key by key, so one unreadable value, which becomes null, does not hide the others. Rejects
+ * when no value can be read.
+ */
+export async function readRawEntries(
+  storage: KeyValueStorage,
+): Promise<Record<string, string | null>> {
+  const keys = await storage.getAllKeys();
+  const entries: Record<string, string | null> = {};
+  for (const key of keys) {
+    Object.assign(entries, await storage.getMany([key]).catch(() => ({ [key]: null })));
+  }
+  if (keys.every(key => entries[key] === null)) {
+    throw new Error(`storage returned no value for any of its ${keys.length} keys`);
+  }
+  return entries;
+}
+
+/** Replaces the given documents in one atomic write. `clearOthers` also empties all the rest. */
 export async function writeDocuments(
   storage: KeyValueStorage,
   documents: Documents,
+  { clearOthers = false } = {},
 ): Promise<void> {
   const entries: Record<string, string> = {};
   // Removing a key would be a second transaction, so the surplus chunks of a document that has
   // shrunk are emptied instead.
   for (const key of await storage.getAllKeys()) {
-    if (getDocumentName(key) in documents) {
+    if (clearOthers || getDocumentName(key) in documents) {
       entries[key] = '';
     }
   }

@@ -16,6 +16,7 @@ export interface Repository {
 }
 
 export function createRepository(storage: KeyValueStorage): Repository {
+  // Null while the stored content is unknown. The next write then replaces all of it.
   let storedData: AppData | null = null;
 
   return {
@@ -28,12 +29,16 @@ export function createRepository(storage: KeyValueStorage): Repository {
     },
 
     async saveData(data) {
-      const changedNames = COLLECTION_NAMES.filter(name => data[name] !== storedData?.[name]);
+      const previousData = storedData;
+      const changedNames = COLLECTION_NAMES.filter(name => data[name] !== previousData?.[name]);
       if (changedNames.length > 0) {
-        await writeDocuments(storage, {
+        const documents = {
           schemaVersion: JSON.stringify(SCHEMA_VERSION),
           ...Object.fromEntries(changedNames.map(name => [name, JSON.stringify(data[name])])),
-        });
+        };
+        // A write that rejects may still have been committed.
+        storedData = null;
+        await writeDocuments(storage, documents, { clearOthers: previousData === null });
       }
       storedData = data;
     },

@@ -1,7 +1,7 @@
 import * as v from '@badrap/valita';
 import type { AppData } from '../domain/appData';
 import { DRAFT_FIELDS, PRICE_SOURCES, type HoldDraft } from '../domain/draft/holdDraft';
-import { MAX_GOAL_NAME_LENGTH, type Goal } from '../domain/goal/goal';
+import { MAX_GOAL_EMOJI_LENGTH, MAX_GOAL_NAME_LENGTH, type Goal } from '../domain/goal/goal';
 import { isValidCooldown } from '../domain/hold/cooldown';
 import {
   CATEGORIES,
@@ -10,6 +10,7 @@ import {
   MAX_TITLE_LENGTH,
   type Hold,
 } from '../domain/hold/hold';
+import type { ExportedData } from '../domain/import/exportedData';
 import { isWebUrl, MAX_URL_LENGTH } from '../domain/link/parseLink';
 import { isSupportedCurrency } from '../domain/money/currency';
 import { isValidAmount } from '../domain/money/minorUnits';
@@ -21,7 +22,6 @@ export const SCHEMA_VERSION = 1;
 /** The largest time that a `Date` can hold. */
 const MAX_TIME_MS = 8.64e15;
 const MAX_ID_LENGTH = 64;
-const MAX_EMOJI_LENGTH = 32;
 
 /** No separator and no leading dot, so the name cannot point outside the photo directory. */
 const PHOTO_FILE_NAME = /^[\w-][\w.-]{0,127}$/;
@@ -36,7 +36,9 @@ function createTextSchema(maxLength: number): v.Type<string> {
 
 const id = createTextSchema(MAX_ID_LENGTH);
 const time = v.number().assert(timeMs => timeMs >= 0 && timeMs <= MAX_TIME_MS);
-const count = v.number().assert(value => Number.isSafeInteger(value) && value >= 0);
+// These two have no upper bound: the app increments them, and must still read what it then writes.
+const updatedAt = v.number().assert(timeMs => Number.isFinite(timeMs) && timeMs >= 0);
+const count = v.number().assert(value => Number.isInteger(value) && value >= 0);
 const amount = v.number().assert(value => Number.isSafeInteger(value) && value > 0);
 const currency = v.string().assert(isSupportedCurrency);
 const cooldownHours = v.number().assert(isValidCooldown);
@@ -46,7 +48,7 @@ const imagePath = v
   .assert(fileName => PHOTO_FILE_NAME.test(fileName))
   .nullable();
 
-export const holdSchema: v.Type<Hold> = v
+const holdSchema: v.Type<Hold> = v
   .object({
     id,
     title: createTextSchema(MAX_TITLE_LENGTH),
@@ -59,7 +61,7 @@ export const holdSchema: v.Type<Hold> = v
     goalId: id.nullable(),
     cooldownHours,
     createdAt: time,
-    updatedAt: time,
+    updatedAt,
     cooldownStartedAt: time,
     endsAt: time,
     extensionsUsed: count,
@@ -78,25 +80,25 @@ export const holdSchema: v.Type<Hold> = v
     { path: ['decidedAt'] },
   );
 
-export const pricePointSchema: v.Type<PricePoint> = v.object({
+const pricePointSchema: v.Type<PricePoint> = v.object({
   id,
   holdId: id,
   price: amount,
   checkedAt: time,
 });
 
-export const goalSchema: v.Type<Goal> = v
+const goalSchema: v.Type<Goal> = v
   .object({
     id,
     name: createTextSchema(MAX_GOAL_NAME_LENGTH),
-    emoji: createTextSchema(MAX_EMOJI_LENGTH).nullable(),
+    emoji: createTextSchema(MAX_GOAL_EMOJI_LENGTH).nullable(),
     targetMinor: amount,
     currency,
     creditedMinor: count,
     reachedAt: time.nullable(),
     archived: v.boolean(),
     createdAt: time,
-    updatedAt: time,
+    updatedAt,
   })
   .assert(goal => isValidAmount(goal.targetMinor, goal.currency), { path: ['targetMinor'] });
 
@@ -142,4 +144,12 @@ export const appDataSchema: v.Type<AppData> = v.object({
   goals: v.array(goalSchema),
   drafts: v.array(draftSchema),
   settings: settingsSchema,
+});
+
+export const exportedDataSchema: v.Type<ExportedData> = v.object({
+  exportedAt: time,
+  holds: v.array(holdSchema),
+  pricePoints: v.array(pricePointSchema),
+  goals: v.array(goalSchema),
+  settings: preferencesSchema,
 });

@@ -1,6 +1,8 @@
 import { createBillingActions, type BillingActions } from './actions/billingActions';
+import { createExportActions, type ExportActions } from './actions/exportActions';
 import { createGoalActions, type GoalActions } from './actions/goalActions';
 import { createHoldActions, type HoldActions } from './actions/holdActions';
+import { createImportActions, type ImportActions } from './actions/importActions';
 import { createPermissionActions, type PermissionActions } from './actions/permissionActions';
 import { createPriceCheckActions, type PriceCheckActions } from './actions/priceCheckActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
@@ -10,8 +12,10 @@ import { createStoreContext, type StoreContext } from './storeContext';
 import { startSynchronization, type Synchronization } from './synchronization/startSynchronization';
 
 export type Actions = BillingActions &
+  ExportActions &
   GoalActions &
   HoldActions &
+  ImportActions &
   PermissionActions &
   PriceCheckActions &
   SettingsActions &
@@ -29,8 +33,10 @@ export function createAppStore(services: Services): AppStore {
     ...startSynchronization(context),
     actions: {
       ...createBillingActions(context),
+      ...createExportActions(context),
       ...createGoalActions(context),
       ...createHoldActions(context),
+      ...createImportActions(context),
       ...createPermissionActions(context),
       ...createPriceCheckActions(context),
       ...createSettingsActions(context),

@@ -14,6 +14,7 @@ import { onboarding } from './en/onboarding';
 import { paywall } from './en/paywall';
 import { recovery } from './en/recovery';
 import { settings } from './en/settings';
+import { transfer } from './en/transfer';
 
 const en = {
   analytics,
@@ -31,6 +32,7 @@ const en = {
   paywall,
   recovery,
   settings,
+  transfer,
 };
 
 declare module 'i18next' {

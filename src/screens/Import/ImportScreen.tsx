@@ -1,0 +1,69 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import type { IconName } from '../../components/Icon';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { hasImportChanges } from '../../domain/import/planImport';
+import { useAction } from '../../libs/hooks/useAction';
+import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
+import { useActions } from '../../libs/hooks/useAppStore';
+import type { StackScreenProps } from '../../navigation/routes';
+import type { ImportPreviewResult } from '../../store/actions/importActions';
+import { formatImportError } from './formatImportError';
+import { ImportReview } from './ImportReview';
+
+export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactElement {
+  const { t } = useTranslation('transfer', { keyPrefix: 'import' });
+  const actions = useActions();
+  const [result, setResult] = useState<ImportPreviewResult | null>(null);
+  const [isReading, setIsReading] = useState(false);
+
+  useEffect(() => () => void actions.discardImport(), [actions]);
+
+  const chooseFile = useAction(async () => {
+    setIsReading(true);
+    setResult(await actions.previewImport().finally(() => setIsReading(false)));
+  }, t('readFailed'));
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} />
+      {result?.ok && hasImportChanges(result.value.plan) ? (
+        <ImportReview preview={result.value} onCancel={navigation.goBack} />
+      ) : (
+        <>
+          <ScreenBody>
+            <FileStatus result={result} />
+          </ScreenBody>
+          <ScreenFooter>
+            <Button
+              label={t(result === null ? 'chooseFile' : 'chooseAnotherFile')}
+              isLoading={isReading}
+              onPress={chooseFile}
+            />
+          </ScreenFooter>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+/** Explains why there is nothing to confirm: no file yet, a refused file or one with no changes. */
+function FileStatus({ result }: { result: ImportPreviewResult | null }): ReactElement {
+  const { t } = useTranslation('transfer', { keyPrefix: 'import' });
+
+  function getContent(): { icon: IconName; title: string; message: string } {
+    if (result === null) {
+      return { icon: 'download-outline', title: t('introTitle'), message: t('introMessage') };
+    }
+    return result.ok
+      ? { icon: 'checkmark', title: t('unchangedTitle'), message: t('unchangedMessage') }
+      : { icon: 'alert', title: t('refusedTitle'), message: formatImportError(result.error) };
+  }
+
+  const content = getContent();
+  useAnnouncement(content.message);
+  return <EmptyState {...content} />;
+}

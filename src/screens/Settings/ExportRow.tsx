@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Sheet } from '../../components/Sheet';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useExport } from '../../libs/hooks/useExport';
+import { useConfirmableSheet } from './useConfirmableSheet';
+
+export function ExportRow(): ReactElement {
+  const { t } = useTranslation('transfer', { keyPrefix: 'export' });
+  const { exportData, isExporting, errorMessage } = useExport();
+  const [includePhotos, setIncludePhotos] = useState(true);
+  const { sheetProps, openSheet, confirmSheet } = useConfirmableSheet(() =>
+    exportData({ includePhotos }),
+  );
+  return (
+    <View style={errorMessage !== null && styles.withError}>
+      <ListRow
+        icon="share-outline"
+        label={t('title')}
+        description={isExporting ? t('pending') : undefined}
+        onPress={isExporting ? undefined : openSheet}
+      />
+      {errorMessage !== null && <FieldError message={errorMessage} />}
+      <Sheet title={t('title')} {...sheetProps}>
+        <AppText color="textMuted">{t('message')}</AppText>
+        <RowGroup>
+          <SwitchRow
+            icon="images-outline"
+            label={t('includePhotos')}
+            description={t('includePhotosDetail')}
+            isOn={includePhotos}
+            onChange={setIncludePhotos}
+          />
+        </RowGroup>
+        <Button label={t('confirm')} icon="share-outline" onPress={confirmSheet} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  withError: { paddingBottom: 12 },
+});
