@@ -5,6 +5,7 @@ export type PriceRole = 'current' | 'former' | 'other';
 
 const LABEL_LENGTH = 40;
 
+const SALE_PRICE_LABEL = /\b(?:now|(?:sale|discount|deal|special|our) price)(?: only)?:? ?$/i;
 const FORMER_PRICE_LABELS =
   /\b(?:was|were|rrp|msrp|mrp|uvp|pvp|statt|before|antes|avant|au lieu de|compare at|comp\. value|(?:list|old|original|previous|retail|typical) price(?: was)?|originally|prix conseillé)/;
 
@@ -14,6 +15,7 @@ const PRECEDING_LABELS = {
     /\b(?:save|savings?|extra|coupon|voucher|worth|up to|spare|sparen|[ée]conomisez|ahorras?|bespaar|risparmi)/,
   shipping:
     /(?<!free )\b(?:shipping|delivery|postage|versand|versandkosten|livraison|env[ií]o|frete|spedizione)(?: costs?| fee| from)?|\+/,
+  negativeAmount: /(?:^|\s)[-−]$/,
   orderThreshold: /\b(?:over|above|under|spend|orders? of|orders? from)/,
   installment:
     /\b(?:payments|instal?lments|cuotas|raten) (?:of|starting at|de|von|à)|\b\d{1,2} ?x(?: de)?/,
@@ -55,4 +57,8 @@ export function getPriceRole(price: PriceMatch, text: string): PriceRole {
     !PRECEDING_LABEL.test(precedingText) &&
     !FOLLOWING_LABEL.test(text.slice(endIndex, endIndex + LABEL_LENGTH));
   return isItemPrice ? 'current' : 'other';
+}
+
+export function hasSaleLabel(precedingText: string): boolean {
+  return SALE_PRICE_LABEL.test(precedingText.slice(-LABEL_LENGTH));
 }

@@ -19,6 +19,7 @@ test.each([
     'an image object',
     buildProductJsonLd({ image: { '@type': 'ImageObject', url: '../lamp.jpg' } }),
   ],
+  ['an address under a base URL', `<base href="/">${buildProductJsonLd({ image: 'lamp.jpg' })}`],
   ['the preview tag', PREVIEW_TAG],
   [
     'an image that the title describes',

@@ -19,17 +19,19 @@ const MIN_ALT_SIMILARITY = 0.6;
 const UNUSABLE_ADDRESS =
   /\.svg(?:$|\?)|(?:placeholder|no[-_]?image)[^/]*$|\/logo(?:[-_@]?[\dx]+)?\.\w+(?:$|\?)|^https?:(?!\/\/)/i;
 
-function resolveAddress(address: string, pageUrl: URL | null): string | null {
+function resolveAddress(address: string, baseUrl: string | undefined): string | null {
   try {
-    return new URL(address.replaceAll('&amp;', '&'), pageUrl?.href).href;
+    return new URL(address.replaceAll('&amp;', '&'), baseUrl).href;
   } catch {
     return null;
   }
 }
 
 function findUsableUrl(document: PageDocument, addresses: (string | null)[]): string | null {
+  const baseAddress = getAttribute(document.metadataElements.get('base'), 'href') ?? '';
+  const baseUrl = resolveAddress(baseAddress, document.url?.href) ?? undefined;
   for (const address of addresses) {
-    const url = address && !UNUSABLE_ADDRESS.test(address) && resolveAddress(address, document.url);
+    const url = address && !UNUSABLE_ADDRESS.test(address) && resolveAddress(address, baseUrl);
     if (url && isWebUrl(url)) {
       return url;
     }

@@ -1,9 +1,8 @@
 import { normalizeNumericText } from '../money/normalizeNumericText';
 import { findPrices, type ParsedPrice } from '../priceText/findPrices';
-import { getPriceRole } from '../priceText/getPriceRole';
+import { getPriceRole, hasSaleLabel } from '../priceText/getPriceRole';
 import { getProseLines, type SharedContent } from './splitSharedText';
 
-const SALE_PRICE_LABEL = /\b(?:(?:discount|sale|deal) price|now)(?: only)?:? ?$/i;
 const KANA = /[\u3040-\u30ff]/;
 
 /** Finds the item's price in shared text: the one labelled as a sale price, or else the first. */
@@ -12,7 +11,7 @@ export function findSharedPrice({ text = '', subject = '' }: SharedContent): Par
   const prose = lines.join('\n');
   const prices = findPrices(prose).filter(match => getPriceRole(match, prose) === 'current');
   const price =
-    prices.find(({ startIndex }) => SALE_PRICE_LABEL.test(prose.slice(0, startIndex))) ?? prices[0];
+    prices.find(({ startIndex }) => hasSaleLabel(prose.slice(0, startIndex))) ?? prices[0];
   if (price === undefined) {
     return null;
   }

@@ -9,6 +9,8 @@ const PRICE_CONNECTOR =
 const LEADING_DISCOUNT = /^\d+% ?(?:off\b|!)/i;
 const PRICE_CLAUSE_LENGTH = 32;
 const OUTER_PUNCTUATION = /^(?:[\s,:;!|)>–—]|[.-](?!\w))+|[\s,:;|(<–—-]{1,8}$/g;
+/** Every script's letters, without punctuation, symbols and emoji. */
+const LETTER_OR_DIGIT = /[\w\u00c0-\u1fff\u3040-\ud7ff\uff10-\uff9d]/;
 const QUOTED_TEXT = /^["“「]([^"“”「」]+)["”」]$/;
 
 function startsWithPrice(text: string): boolean {
@@ -39,11 +41,11 @@ function cleanLine(line: string): string {
   return removePriceClauses(title).replace(OUTER_PUNCTUATION, '').replace(QUOTED_TEXT, '$1');
 }
 
-/** Finds the product's name in the text that an app shared with a link. */
-export function findSharedTitle(text: string): string | null {
+/** Finds the product's name in the text that an app shared with a link. Empty if there is none. */
+export function findSharedTitle(text: string): string {
   const lines = getProseLines(text).map(collapseWhitespace);
   const [labelledTitle] = lines.flatMap(line =>
     TITLE_FIELDS.flatMap(pattern => pattern.exec(line)?.[1] ?? []),
   );
-  return labelledTitle ?? lines.map(cleanLine).find(title => title !== '') ?? null;
+  return labelledTitle ?? lines.map(cleanLine).find(title => LETTER_OR_DIGIT.test(title)) ?? '';
 }

@@ -25,10 +25,8 @@ describe('url', () => {
     expect(parseSharePayload({ text: `Desk Lamp ${url}` }).url).toBe(url);
   });
 
-  test('gets a scheme if it starts with www', () => {
-    expect(parseSharePayload({ text: 'www.example.com/p/1' }).url).toBe(
-      'https://www.example.com/p/1',
-    );
+  test.each(['www.example.com', 'example.com/p/1'])('gets a scheme for %s', address => {
+    expect(parseSharePayload({ text: `Lamp ${address}` }).url).toBe(`https://${address}`);
   });
 
   test('comes from the url field before the text', () => {
@@ -62,6 +60,7 @@ describe('title', () => {
     'Lamp for Kids (2 Pack) - Blue',
     '$50 Gift Card',
     '.5 mm Pencil',
+    'Serum 1.7fl.oz/50ml',
     'Men’s Check Shirt',
     'ランプ（白）',
     '<b>Lamp</b> &amp; {{shade}}',
@@ -75,9 +74,12 @@ describe('title', () => {
     );
   });
 
-  test.each(['', 'Check this out!', 'Check out this item on Temu!'])('is null for %p', phrase => {
-    expect(parseSharePayload({ text: `${phrase} ${LINK}` }).title).toBeNull();
-  });
+  test.each(['', 'Check this out!', 'Look at this! 😍', 'Check out this item on Temu!'])(
+    'is null for %p',
+    phrase => {
+      expect(parseSharePayload({ text: `${phrase} ${LINK}` }).title).toBeNull();
+    },
+  );
 
   test('is the whole text when there is no link', () => {
     expect(parseSharePayload({ text: ' Check out\nthat lamp for $39 ' }).title).toBe(

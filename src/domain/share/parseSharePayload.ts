@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../hold/hold';
 import { getDisplayHost, parseLink } from '../link/parseLink';
-import { removeShopName } from '../productPage/title/removeShopName';
+import { removeShopName, removeShopSuffix } from '../productPage/title/removeShopName';
 import { collapseWhitespace } from '../text/collapseWhitespace';
 import { truncateText } from '../text/truncateText';
 import { findSharedPrice } from './findSharedPrice';
@@ -18,12 +18,15 @@ function findUrl({ text = '', subject = '', url = '' }: SharedContent): string |
   return parseLink(url) ?? parseLink(findFirstLink(text) ?? findFirstLink(subject) ?? '');
 }
 
-function findTitle({ text = '', subject = '' }: SharedContent, url: string | null): string | null {
+function findTitle({ text = '', subject = '' }: SharedContent, url: string | null): string {
   if (url === null) {
     return collapseWhitespace(getProseLines(text.trim() || subject).join(' '));
   }
-  const title = findSharedTitle(text) ?? findSharedTitle(subject);
-  return title && removeShopName(title, { hostname: getDisplayHost(url) });
+  const shop = { hostname: getDisplayHost(url) };
+  // Browsers put the page's title in the subject.
+  return (
+    removeShopName(findSharedTitle(text), shop) || removeShopSuffix(findSharedTitle(subject), shop)
+  );
 }
 
 function findPrice(payload: SharedContent): ParsedSharePayload['price'] {

@@ -17,12 +17,12 @@ export const FIXED_PHRASES = [
   /^【(?:淘宝|天猫|京东)】|^点击链接.*|がフリマアプリ.*/,
   // "Check out this item on Temu!", "I just found this on AliExpress:"
   new RegExp(
-    `^(?:(?:check|look|take a look)(?: at| out| this| it| what I found| item| product)+|I (?:just )?(?:found|discovered) .*?|(?:schau|regarde|mira|guarda|смотри).*?) ${ON_SHOP}(?:,.*|(?: an)? ?[-:!.]?)`,
+    `^(?:(?:check|look|take a look)(?: at| out| this| it| what I found| item| product)+|I (?:just )?(?:found|discovered) .*?|(?:schau|regarde|mira (?:est|lo )|guarda (?:quest|cosa)|смотри).*?) ${ON_SHOP}(?:,.*|(?: an)? ?[-:!.]?)`,
     'i',
   ),
   // ". Get it on Shopee now!"
   new RegExp(`[.!] [^.!\\d]{1,30} ${ON_SHOP}(?: \\S+)?!$`, 'i'),
-  /^check (?:this|it) out\b[!.:]*/i,
+  /^(?:check (?:this|it) out\b|look at this(?= ?[!:]|$))[!.:]*/i,
   /^(?:check out|take a look at|temukan|dê uma olhada em|confira)(?: this)? /i,
   new RegExp(` ${ON_SHOP}[!.:]?$`, 'i'),
 ];

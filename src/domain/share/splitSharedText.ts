@@ -7,20 +7,23 @@ export type SharedContent = Pick<SharePayload, 'text' | 'subject' | 'url'>;
 
 /** Only the start of a long text is searched, so that sharing a whole document cannot stall. */
 const MAX_PROSE_LENGTH = 2000;
-const MAX_LINK_SEARCH_LENGTH = 200_000;
+const MAX_LINK_SEARCH_LENGTH = 50_000;
 
-/** Needs no space before it, because apps append links to titles. CJK punctuation ends it. */
-const LINK_CANDIDATE =
-  /(?:https?:\/\/|\bwww\.)[^\s<>"“”«»\u200b-\u200f\u3000-\u303f\uff01-\uff1f]+/i;
-const LINK_CANDIDATES = new RegExp(LINK_CANDIDATE, 'gi');
+/** A scheme needs no space before it, as apps append links to titles. CJK punctuation ends a link. */
+const LINK_CANDIDATES =
+  /(?:https?:\/\/|\bwww\.|(?<!\S)(?:[a-z\d-]{1,63}\.){1,3}[a-z]{2,10}\/)[^\s<>"“”«»\u200b-\u200f\u3000-\u303f\uff01-\uff1f]+/gi;
+const MAX_CANDIDATE_COUNT = 10;
+
+function parseCandidate(candidate: string): string | undefined {
+  return candidate.length > MAX_URL_LENGTH
+    ? undefined
+    : findLinks(candidate, 'url', { defaultProtocol: 'https' })[0]?.href;
+}
 
 /** Returns the first link in `text`, without the punctuation that follows it. */
 export function findFirstLink(text: string): string | null {
-  const [candidate = ''] = LINK_CANDIDATE.exec(text.slice(0, MAX_LINK_SEARCH_LENGTH)) ?? [];
-  if (candidate.length > MAX_URL_LENGTH) {
-    return null;
-  }
-  return findLinks(candidate, 'url', { defaultProtocol: 'https' })[0]?.href ?? null;
+  const candidates = text.slice(0, MAX_LINK_SEARCH_LENGTH).match(LINK_CANDIDATES) ?? [];
+  return candidates.slice(0, MAX_CANDIDATE_COUNT).map(parseCandidate).find(Boolean) ?? null;
 }
 
 /** Returns the lines of `text` without its links. A link also ends a line. */
@@ -28,6 +31,6 @@ export function getProseLines(text: string): string[] {
   return text
     .trimStart()
     .slice(0, MAX_PROSE_LENGTH)
-    .replace(LINK_CANDIDATES, '\n')
+    .replace(LINK_CANDIDATES, candidate => (parseCandidate(candidate) ? '\n' : candidate))
     .split(/[\r\n]+/);
 }

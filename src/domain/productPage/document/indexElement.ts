@@ -39,6 +39,8 @@ export function indexElement(document: PageDocument, element: PageElement): void
     appendWithinLimit(document.images, element);
   } else if (name === 'form') {
     appendWithinLimit(document.forms, element);
+  } else if (name === 'base') {
+    setFirst(document.metadataElements, name, element);
   } else if (name === 'html') {
     document.root ??= element;
   }

@@ -23,7 +23,7 @@ export interface PageDocument {
   url: URL | null;
   root: PageElement | null;
   rawTitle: string;
-  /** The first `<meta>` of each lowercase name or property, and the first `<link>` of each rel. */
+  /** `<base>`, the first `<meta>` of each name or property, and the first `<link>` of each rel. */
   metadataElements: Map<string, PageElement>;
   elementsById: Map<string, PageElement>;
   /** `<h1>` and `<h2>` elements. */

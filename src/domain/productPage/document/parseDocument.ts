@@ -2,11 +2,16 @@ import { Parser } from 'htmlparser2';
 
 import { createDocumentHandler } from './createDocumentHandler';
 import type { PageDocument } from './pageDocument';
+import { parseJsonLd } from './parseJsonLd';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Hermes parses this many characters of dense markup in about 30 ms. */
 export const CHUNK_LENGTH = 24 * 1024;
 const CHECK_INTERVAL_LENGTH = 3 * CHUNK_LENGTH;
+
+function isBareJsonLd(html: string): boolean {
+  return html.length <= CHUNK_LENGTH && html.trimStart().startsWith('{');
+}
 
 /** Indexes `html` in chunks, yielding between them, and stops once `isSufficient` returns true. */
 export async function parseDocument(
@@ -25,7 +30,7 @@ export async function parseDocument(
     images: [],
     microdataElements: [],
     textNodes: [],
-    jsonLdNodes: [],
+    jsonLdNodes: isBareJsonLd(html) ? parseJsonLd(html) : [],
     currencyScripts: [],
   };
   // Without entity decoding the tokenizer skips text natively. The few strings used are decoded later.

@@ -9,7 +9,7 @@ import {
   type VisiblePrice,
 } from '../sources/extractVisiblePrice';
 import { isInLink, isMarkedAsPrice } from '../visible/elementRules';
-import type { DisplayedPrice } from '../visible/findDisplayedPrices';
+import type { DisplayedPrice } from '../visible/displayedPrice';
 import { getProductSection, hasCartButton } from '../visible/productSection';
 
 export interface PriceEvidence {

@@ -3,7 +3,7 @@ import { hasSameAmount, withLowConfidence, type PriceCandidate } from '../offers
 import type { OfferSelection } from '../offers/selectOffer';
 import { isInProductGrid, type VisiblePrice } from '../sources/extractVisiblePrice';
 import { isMarkedAsPrice } from '../visible/elementRules';
-import { areNeighbors } from '../visible/findDisplayedPrices';
+import { areNeighbors } from '../visible/displayedPrice';
 
 /** Value-added tax rates lie between 4% and 27%. */
 const MIN_TAX_FACTOR = 1.035;

@@ -1,7 +1,7 @@
 import { classifyPage } from '../classifyPage';
 import type { ExtractedPrice } from '../extractProduct';
 import { withLowConfidence, type PriceCandidate } from '../offers/offer';
-import { isAmazonPage } from '../sources/extractAmazonProduct';
+import { hasAmazonPriceContainer } from '../sources/extractAmazonProduct';
 import { extractVisiblePrice, type VisiblePrice } from '../sources/extractVisiblePrice';
 import { isOfferForPage, isVisiblePriceForPage, type PriceEvidence } from './priceEvidence';
 import { reconcilePrices } from './reconcilePrices';
@@ -26,9 +26,10 @@ function selectCandidate(
 /** Combines the structured and the visible price into the page's price, if it has one. */
 export function selectPrice(evidence: PriceEvidence): ExtractedPrice | null {
   const { document, heading, products } = evidence;
-  // Outside its own price containers, an Amazon page shows only other items' prices.
   const visible =
-    heading === null || isAmazonPage(document) ? null : extractVisiblePrice(document, heading);
+    heading === null || hasAmazonPriceContainer(document)
+      ? null
+      : extractVisiblePrice(document, heading);
   const candidate = selectCandidate(evidence, visible);
   if (candidate === null) {
     return null;

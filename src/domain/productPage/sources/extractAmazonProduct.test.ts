@@ -36,6 +36,7 @@ test.each([
 });
 
 test.each([
+  ['a layout without known containers', '<span class="a-price">$19.00</span>'],
   ['a price range', '<div id="corePrice_desktop"><span>$19.00</span> - <span>$29.00</span></div>'],
   ["other sellers' lowest price", '<div id="olp_feature_div">New (3) from $19.00</div>'],
 ])('has low confidence in %s', async (_, content) => {
@@ -47,7 +48,7 @@ test.each([
 
 test.each([
   ['an unavailable item', `<div id="buybox"><div id="outOfStock"></div>${SPLIT_PRICE}</div>`],
-  ['a price outside the price containers', SPLIT_PRICE],
+  ['a price outside the price containers', `<div id="buybox"></div>${SPLIT_PRICE}`],
 ])('gives no price for %s', async (_, content) => {
   expect(await extractAmazonPrice(content)).toBeNull();
 });
@@ -59,4 +60,8 @@ test('takes the currency of a dollar sign from the marketplace', async () => {
   );
 
   expect(price?.currency).toBe('CAD');
+});
+
+test('gives no price for search results', async () => {
+  expect(await extractPrice(`<h1>Lamps</h1>${SPLIT_PRICE}`, 'https://www.amazon.com/s')).toBeNull();
 });

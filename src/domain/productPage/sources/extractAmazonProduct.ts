@@ -1,7 +1,8 @@
 import type { PageDocument, PageElement } from '../document/pageDocument';
 import { getAttribute, getText, getTextNodes } from '../document/queryDocument';
 import { withLowConfidence, type PriceCandidate, type ProductData } from '../offers/offer';
-import { findDisplayedPrices, type DisplayedPrice } from '../visible/findDisplayedPrices';
+import type { DisplayedPrice } from '../visible/displayedPrice';
+import { findDisplayedPrices } from '../visible/findDisplayedPrices';
 
 const AMAZON_HOSTNAME = /(?:^|\.)(?:(?:amazon|amzn)(?:\.com?)?\.[a-z]+|a\.co)$/;
 
@@ -48,7 +49,14 @@ function findFirstPrice(document: PageDocument, ids: string[]): DisplayedPrice |
   return null;
 }
 
+function isOutOfStock(document: PageDocument): boolean {
+  return document.elementsById.has('outOfStock');
+}
+
 function extractPrice(document: PageDocument): PriceCandidate | null {
+  if (isOutOfStock(document)) {
+    return null;
+  }
   const featuredPrice = findFirstPrice(document, FEATURED_PRICE_IDS);
   if (featuredPrice !== null) {
     const isRange = RANGE_END.test(featuredPrice.followingText);
@@ -66,17 +74,22 @@ export function findAmazonHeading(document: PageDocument): PageElement | null {
   return findElements(document, TITLE_IDS)[0] ?? null;
 }
 
+/** Outside its price containers, an Amazon page shows only the prices of other items. */
+export function hasAmazonPriceContainer(document: PageDocument): boolean {
+  const containers = findElements(document, [...FEATURED_PRICE_IDS, ...OTHER_PRICE_IDS]);
+  return isAmazonPage(document) && containers.length > 0;
+}
+
 /** Amazon publishes no structured price, but its element ids are the same in every country. */
 export function extractAmazonProduct(document: PageDocument): ProductData {
   const heading = findAmazonHeading(document);
-  const isAvailable = !document.elementsById.has('outOfStock');
+  // Search results and storefronts have no product title, and no item of their own.
+  const isAvailable = heading !== null && !isOutOfStock(document);
   return {
     name: heading && getText(document, heading),
     imageAddresses: findElements(document, IMAGE_IDS).flatMap(image =>
       IMAGE_ATTRIBUTES.flatMap(name => getAttribute(image, name)?.match(IMAGE_ADDRESS) ?? []),
     ),
-    offers: [
-      { price: isAvailable ? extractPrice(document) : null, isAvailable, selectionScore: 0 },
-    ],
+    offers: [{ price: extractPrice(document), isAvailable, selectionScore: 0 }],
   };
 }

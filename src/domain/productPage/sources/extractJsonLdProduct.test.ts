@@ -11,9 +11,12 @@ import {
 
 const RELATED_PRODUCT = buildProduct({ name: 'Oak Shelf', offers: buildOffer('12.00') });
 
-test('reads a minimal product without a name with high confidence', async () => {
-  const html = buildJsonLd('{"@type":"Product","offers":{"price":"80.00","priceCurrency":"USD"}}');
+const MINIMAL_PRODUCT = '{"@type":"Product","offers":{"price":"80.00","priceCurrency":"USD"}}';
 
+test.each([
+  ['in a script', buildJsonLd(MINIMAL_PRODUCT)],
+  ['that is the whole page', MINIMAL_PRODUCT],
+])('reads a nameless product %s with high confidence', async (_, html) => {
   expect(await extractPrice(html)).toEqual({
     decimalAmount: '80.00',
     currency: 'USD',

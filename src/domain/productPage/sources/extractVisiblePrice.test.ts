@@ -35,6 +35,7 @@ test.each([
   ['a price with the class of a former price', '<p class="oldPrice">$59.00</p>'],
   ['a price labelled as former', '<dl><dt>List price:</dt><dd>$59.00</dd></dl>'],
   ['a saving', '<p>Save $20.00</p>'],
+  ['a negative amount', '<p>-$20.00</p>'],
   ['a coupon', '<p>$5 off</p>'],
   ['a labelled shipping charge', '<p>$4.99 shipping</p>'],
   ['a charge with the class of shipping', '<p class="delivery-price">$4.99</p>'],
@@ -52,6 +53,11 @@ test.each([
 
 test.each([
   ['by class', '<p class="price">$59.00</p><p class="price price--sale">$39.95</p>'],
+  ['by following a higher one on its line', '<p><b>$59.00</b> <b>$39.95</b></p>'],
+  [
+    'by a struck-out price that is repeated',
+    '<p class="price"><del>59 €</del> <i>Preis war: 59 €</i> <ins>39,95 €</ins></p>',
+  ],
   ['by label', '<p>Regular price $59.00</p><p>Sale price $39.95</p>'],
 ])('prefers a sale price that is marked %s', async (_, content) => {
   expect(await extractAmount(HEADING + content)).toBe('39.95');
@@ -61,6 +67,10 @@ test('reads a regular price that has no sale price beside it', async () => {
   expect(
     await extractAmount(`${HEADING}<p class="price-item--regular">Regular price $39.95</p>`),
   ).toBe('39.95');
+});
+
+test('gives no price for an item that is unavailable and has no cart button', async () => {
+  expect(await extractPrice(`${HEADING}<p>$39.95</p><p>Currently unavailable</p>`)).toBeNull();
 });
 
 test('prefers the price that includes tax', async () => {

@@ -1,11 +1,12 @@
 import type { PageDocument, PageElement } from '../document/pageDocument';
 import { findClosest } from '../document/queryDocument';
-import { isMarkedAsPrice } from '../visible/elementRules';
 import {
   areNeighbors,
-  findDisplayedPrices,
+  MAX_NEIGHBOR_DISTANCE,
   type DisplayedPrice,
-} from '../visible/findDisplayedPrices';
+} from '../visible/displayedPrice';
+import { isMarkedAsPrice } from '../visible/elementRules';
+import { findDisplayedPrices } from '../visible/findDisplayedPrices';
 import {
   getProductSection,
   getTextAboveHeading,
@@ -87,11 +88,12 @@ export function extractVisiblePrice(
   const section = getProductSection(document, heading);
   const displayedPrices = findDisplayedPrices(section, heading);
   const price = selectPriceTag(displayedPrices);
-  const textBeforePrice = section.slice(0, price?.segmentIndex);
-  if (hasUnavailableNotice(textBeforePrice) && !hasCartButton(section)) {
+  const priceIndex = price?.segmentIndex ?? section.length;
+  const textAroundPrice = section.slice(0, priceIndex + MAX_NEIGHBOR_DISTANCE);
+  if (hasUnavailableNotice(textAroundPrice) && !hasCartButton(section)) {
     return null;
   }
-  const followsListingControls = hasListingControls(textBeforePrice);
+  const followsListingControls = hasListingControls(section.slice(0, priceIndex));
   const priceBelow = price && { price, displayedPrices, followsListingControls };
   if (followsListingControls || (price !== null && price.segmentIndex <= NEARBY_SEGMENT_COUNT)) {
     return priceBelow;

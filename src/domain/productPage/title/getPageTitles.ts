@@ -1,6 +1,6 @@
 import type { PageDocument } from '../document/pageDocument';
 import { decodeText, getMetaContent } from '../document/queryDocument';
-import { isShopName, removeShopName, type Shop } from './removeShopName';
+import { isShopName, removeShopSuffix, type Shop } from './removeShopName';
 
 export function getShop(document: PageDocument): Shop {
   return {
@@ -15,6 +15,6 @@ export function getPageTitles(document: PageDocument): string[] {
   const socialTitle =
     getMetaContent(document, 'og:title') ?? getMetaContent(document, 'twitter:title');
   return [socialTitle ?? '', document.rawTitle]
-    .map(title => removeShopName(decodeText(title), shop))
+    .map(title => removeShopSuffix(decodeText(title), shop))
     .filter(title => title !== '' && !isShopName(title, shop));
 }

@@ -1,4 +1,4 @@
-import { removeShopName } from './removeShopName';
+import { removeShopName, removeShopSuffix } from './removeShopName';
 
 test.each([
   ['Desk Lamp | Lumora', 'www.lumora.example'],
@@ -29,4 +29,12 @@ test.each([
   'Lumora',
 ])('keeps %p', title => {
   expect(removeShopName(title, { hostname: 'lumora.example' })).toBe(title);
+});
+
+test.each([
+  ['Desk Lamp | Maison Clair', 'Desk Lamp'],
+  ['Desk Lamp | Brass | Lumora', 'Desk Lamp | Brass'],
+  ['Desk Lamp | 40 cm', 'Desk Lamp | 40 cm'],
+])('shortens the page title %p to %p', (pageTitle, expectedTitle) => {
+  expect(removeShopSuffix(pageTitle, { hostname: 'lumora.example' })).toBe(expectedTitle);
 });

@@ -5,6 +5,7 @@ export interface Shop {
 
 /** The capture group keeps the separators in the result of `split`, at the odd indexes. */
 const SEGMENT_SEPARATOR = /( [-–—·•»] | ?[|｜] ?| ?::? )/;
+const LAST_BAR_SEGMENT = / \| [^|\d]{1,40}$/;
 const GENERIC_WORDS =
   /\b(?:www|the|^buy|at|official|online|web|site|shop|store|com|co|net|usa|[a-z]{2}$)\b/g;
 
@@ -22,7 +23,7 @@ export function isShopName(segment: string, { hostname, siteName }: Shop): boole
   return name !== '' && shopNames.some(shopName => normalizeName(shopName) === name);
 }
 
-/** Removes the shop's name from a page title, with the slogan or department that follows it. */
+/** Removes the shop's name from a title, with the slogan or department that follows it. */
 export function removeShopName(title: string, shop: Shop): string {
   const parts = title.split(SEGMENT_SEPARATOR);
   const suffixIndex = parts.findIndex((part, index) => index > 0 && isShopName(part, shop));
@@ -32,4 +33,10 @@ export function removeShopName(title: string, shop: Shop): string {
   }
   const departmentIndex = remainingParts.lastIndexOf(' : ');
   return remainingParts.slice(2, departmentIndex > 1 ? departmentIndex : undefined).join('');
+}
+
+/** A page title, unlike a product name, ends after a bar with the shop's name or slogan. */
+export function removeShopSuffix(pageTitle: string, shop: Shop): string {
+  const title = removeShopName(pageTitle, shop);
+  return title === pageTitle ? title.replace(LAST_BAR_SEGMENT, '') : title;
 }

@@ -56,10 +56,11 @@ function hasWrapperLabel(element: PageElement, words: RegExp): boolean {
 }
 
 function isHidden({ attributes }: PageElement): boolean {
-  const { hidden, id = '', style = '', class: className = '' } = attributes;
+  const { hidden, id = '', style = '' } = attributes;
+  const className = attributes.class?.slice(0, MAX_LABEL_LENGTH) ?? '';
   return (
     (hidden !== undefined && !STREAMED_CONTENT_ID.test(id)) ||
-    /display: ?none/.test(style) ||
+    /display: ?none/.test(style.slice(0, MAX_LABEL_LENGTH)) ||
     (HIDDEN_CLASS.test(className) && !RESPONSIVE_DISPLAY_CLASS.test(className))
   );
 }

@@ -1,33 +1,13 @@
-import { findPrices, type ParsedPrice, type PriceMatch } from '../../priceText/findPrices';
+import { findPrices, type PriceMatch } from '../../priceText/findPrices';
 import { getPriceRole, type PriceRole } from '../../priceText/getPriceRole';
 import type { PageElement, TextNode } from '../document/pageDocument';
-import {
-  isMarkedAsCharge,
-  isMarkedAsFormerPrice,
-  isMarkedAsSalePrice,
-  isOutsideMainContent,
-  isStruckOut,
-} from './elementRules';
+import type { DisplayedPrice } from './displayedPrice';
+import { isMarkedAsCharge, isOutsideMainContent, isStruckOut } from './elementRules';
 import { findBareAmounts } from './findBareAmounts';
 import { joinTextNodes, type JoinedText } from './joinTextNodes';
-
-export interface DisplayedPrice extends ParsedPrice {
-  role: PriceRole;
-  element: PageElement;
-  segmentIndex: number;
-  /** The text on the price's line, before and after it. */
-  precedingText: string;
-  followingText: string;
-}
+import { markFormerPrices } from './markFormerPrices';
 
 const MAX_PRICE_COUNT = 24;
-/** Prices this many segments apart or fewer are displayed together. */
-const MAX_NEIGHBOR_DISTANCE = 4;
-const SALE_LABEL = /\b(?:now|(?:sale|our|special|deal) price)(?: only)?:? ?$/i;
-
-export function areNeighbors(first: DisplayedPrice, second: DisplayedPrice): boolean {
-  return Math.abs(first.segmentIndex - second.segmentIndex) <= MAX_NEIGHBOR_DISTANCE;
-}
 
 function getRole(match: PriceMatch, text: string, element: PageElement): PriceRole {
   if (isStruckOut(element)) {
@@ -56,18 +36,6 @@ function locatePrice(match: PriceMatch, { text, segments }: JoinedText): Display
   };
 }
 
-/** Themes also call an undiscounted price "regular", so a class counts only beside a lower price. */
-function isReplacedBy(price: DisplayedPrice, other: DisplayedPrice): boolean {
-  return (
-    other.role === 'current' &&
-    areNeighbors(price, other) &&
-    Number(other.decimalAmount) < Number(price.decimalAmount) &&
-    (SALE_LABEL.test(other.precedingText) ||
-      (isMarkedAsFormerPrice(price.element) && !isMarkedAsFormerPrice(other.element)) ||
-      (isMarkedAsSalePrice(other.element) && !isMarkedAsSalePrice(price.element)))
-  );
-}
-
 /** Lists the prices that a shopper sees in `textNodes`, which lie in or beside `anchor`. */
 export function findDisplayedPrices(textNodes: TextNode[], anchor: PageElement): DisplayedPrice[] {
   const joinedText = joinTextNodes(textNodes);
@@ -76,7 +44,5 @@ export function findDisplayedPrices(textNodes: TextNode[], anchor: PageElement):
     .slice(0, MAX_PRICE_COUNT)
     .flatMap(match => locatePrice(match, joinedText) ?? [])
     .filter(({ element }) => !isOutsideMainContent(element, anchor));
-  return prices.map(price =>
-    prices.some(other => isReplacedBy(price, other)) ? { ...price, role: 'former' } : price,
-  );
+  return markFormerPrices(prices);
 }
