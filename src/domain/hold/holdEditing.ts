@@ -43,7 +43,10 @@ export function canEditCooldown(hold: Hold, settings: Settings): boolean {
 
 export function editHold(data: AppData, id: string, input: HoldInput, nowMs: number): DataChange {
   const hold = findById(data.holds, id);
-  if (hold === null || !isActiveHold(hold)) {
+  if (hold === null) {
+    return createFailure('notFound');
+  }
+  if (!isActiveHold(hold)) {
     return createFailure('invalidStatus');
   }
   const { cooldownHours, ...fields } = input;

@@ -1,3 +1,5 @@
+import { removeInvisibleCharacters } from '../text/removeInvisibleCharacters';
+
 export const MAX_URL_LENGTH = 4096;
 
 /** Any scheme. `shop.example:8443` has a port, not a scheme. */
@@ -19,7 +21,7 @@ export function parseUrl(url: string): URL | null {
 
 /** Returns the `http` or `https` URL that `text` spells, with or without its scheme, or null. */
 export function parseLink(text: string): string | null {
-  const trimmedText = text.trim();
+  const trimmedText = removeInvisibleCharacters(text).trim();
   // Without the letter test, the URL parser would read "39.99" as an IPv4 address.
   if (trimmedText.length > MAX_URL_LENGTH || !/[a-z]/i.test(trimmedText)) {
     return null;
@@ -29,6 +31,7 @@ export function parseLink(text: string): string | null {
     url !== null &&
     isWebUrl(url.href) &&
     url.username === '' &&
+    url.password === '' &&
     DOTTED_HOST_NAME.test(url.hostname) &&
     url.href.length <= MAX_URL_LENGTH;
   return isValid ? url.href : null;

@@ -24,7 +24,13 @@ const NON_RETAIL_CODES = new Set(
 /** ISO 4217 gives these two decimals, but shops price them in whole units. */
 const WHOLE_UNIT_CODES = new Set(['COP', 'IDR']);
 
-export const CURRENCIES: readonly Currency[] = isoCurrencies
+/** ISO 4217 amendments that are newer than the table in `currency-codes`. */
+const ADDED_CURRENCIES = [
+  { code: 'XCG', currency: 'Caribbean Guilder', countries: ['Curaçao', 'Sint Maarten'], digits: 2 },
+];
+
+export const CURRENCIES: readonly Currency[] = [...isoCurrencies, ...ADDED_CURRENCIES]
+  .sort((first, second) => (first.code < second.code ? -1 : 1))
   .filter(({ code }) => !NON_RETAIL_CODES.has(code))
   .map(({ code, currency, countries, digits }) => ({
     code,

@@ -27,6 +27,10 @@ export function formatAmountParts(
   const text = formatAmount(amountMinor, currency, locale);
   const asciiText = convertDigitsToAscii(text);
   const integerIndex = asciiText.search(/\d/);
+  // A few locales, such as ff-Adlm, have digits that `convertDigitsToAscii` does not convert.
+  if (integerIndex === -1) {
+    return { prefix: '', integer: text, fraction: '', suffix: '' };
+  }
   const suffixIndex = asciiText.search(/\D*$/);
   const { decimalCount } = getCurrency(currency);
   const fractionIndex = decimalCount === 0 ? suffixIndex : suffixIndex - decimalCount - 1;

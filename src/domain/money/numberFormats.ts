@@ -1,4 +1,4 @@
-import { getCurrency } from './currency';
+import { FALLBACK_CURRENCY, getCurrency } from './currency';
 import { normalizeNumericText } from './normalizeNumericText';
 
 // Constructing an Intl formatter crosses into native code on Hermes, so each one is cached.
@@ -31,6 +31,8 @@ export function getDecimalSeparator(locale: string): string {
   return getNumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
 }
 
+/** Reads a currency format, because de-AT groups amounts with a dot and other numbers with a space. */
 export function getGroupSeparator(locale: string): string {
-  return normalizeNumericText(getNumberFormat(locale).format(10_000)).replace(/\d/g, '');
+  const text = normalizeNumericText(getCurrencyFormat(FALLBACK_CURRENCY, locale, 0).format(10_000));
+  return /\d(\D)\d/.exec(text)?.[1] ?? '';
 }

@@ -21,9 +21,15 @@ export type PriceInputResult =
 
 const MAX_INPUT_LENGTH = 64;
 
+/** `3900.00` is a usual way to write JPY 3900, but further zeros (`25.0000`) are a mistyped group. */
+const MAX_PADDED_DECIMAL_COUNT = 2;
+
 /** A leading symbol, the number, an optional dash for "no cents" (`14,-`), a trailing symbol. */
 const PRICE = /^([^\d.,]\D*)?([.,]?\d(?:[\d.,' ]*\d)?)(?:[.,:][-–]{1,2}|[.,])?(\D*)$/;
 const MINUS_SIGN = /[-−–]/;
+
+/** The separator in `$.99` is decimal. In `Rs.99` and `S/.99` it is part of the symbol. */
+const OMITTED_LEADING_ZERO = /[ $£¥€](?=[.,]\d)/;
 
 /** Ungrouped digits, or Western or Indian groups that all use one separator. */
 const INTEGER = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3})$/;
@@ -33,7 +39,8 @@ export function parsePriceInput(text: string, currency: string, locale: string):
   if (normalizedText === '') {
     return createFailure('empty');
   }
-  const match = normalizedText.length <= MAX_INPUT_LENGTH ? PRICE.exec(normalizedText) : null;
+  const priceText = normalizedText.replace(OMITTED_LEADING_ZERO, symbol => `${symbol}0`);
+  const match = priceText.length <= MAX_INPUT_LENGTH ? PRICE.exec(priceText) : null;
   if (match === null) {
     return createFailure('invalidFormat');
   }
@@ -100,7 +107,8 @@ function joinDecimalAmount(
   if (!INTEGER.test(integer)) {
     return createFailure('invalidFormat');
   }
-  if (/[1-9]/.test(fraction.slice(decimalCount))) {
+  const maxFractionLength = Math.max(decimalCount, MAX_PADDED_DECIMAL_COUNT);
+  if (fraction.length > maxFractionLength || /[1-9]/.test(fraction.slice(decimalCount))) {
     return createFailure('tooManyDecimals');
   }
   return createSuccess(`${integer.replace(/\D/g, '')}.${fraction}`);

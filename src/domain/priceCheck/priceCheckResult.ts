@@ -46,11 +46,16 @@ export function recordPriceCheck(
     lastCheckedPrice: price ?? hold.lastCheckedPrice,
     priceCheckFailureCount: price === null ? hold.priceCheckFailureCount + 1 : 0,
   });
-  const hasPriceChanged = price !== null && price !== (hold.lastCheckedPrice ?? hold.price);
+  const hasPriceChanged = price !== null && price !== getLastRecordedPrice(hold, data.pricePoints);
   const pricePoints = hasPriceChanged
     ? [...data.pricePoints, { id: pricePointId, holdId: hold.id, price, checkedAt: nowMs }]
     : data.pricePoints;
   return createSuccess({ ...data, holds, pricePoints });
+}
+
+/** History starts at the saved price, which an edit can change after a check. */
+function getLastRecordedPrice(hold: Hold, pricePoints: PricePoint[]): number | null {
+  return pricePoints.some(point => point.holdId === hold.id) ? hold.lastCheckedPrice : hold.price;
 }
 
 /** An alert is sent once per new low, so `pricePoints` are those from before this check. */
@@ -61,10 +66,10 @@ export function isNewLowPrice(hold: Hold, price: number, pricePoints: PricePoint
   );
 }
 
-/** Returns the latest checked price when it counts as a drop from the saved price. */
+/** Returns the latest checked price when it is a drop, unless the page has become unreadable. */
 export function getLowerPrice(hold: Hold): number | null {
   const price = hold.lastCheckedPrice;
-  return price !== null && isPriceDrop(hold, price) ? price : null;
+  return price !== null && isPriceDrop(hold, price) && !isPriceUnreadable(hold) ? price : null;
 }
 
 export function isPriceUnreadable(hold: Hold): boolean {

@@ -5,7 +5,7 @@ import { createFailure, createSuccess } from '../result';
 import { getTier } from '../tier/tierRules';
 import { HOUR_MS } from '../time/duration';
 
-export const PRICE_CHECK_INTERVAL_MS = 12 * HOUR_MS;
+const PRICE_CHECK_INTERVAL_MS = 12 * HOUR_MS;
 
 export type LinkedHold = Hold & { url: string };
 

@@ -23,6 +23,6 @@ export function listPriceHistory(
   const { price, checkedAt } = changes.at(-1) ?? savedPrice;
   const lastCheckedAt = hold.lastCheckedAt ?? checkedAt;
   return lastCheckedAt > checkedAt
-    ? [savedPrice, ...changes, { price, checkedAt: lastCheckedAt }]
+    ? [savedPrice, ...changes, { price: hold.lastCheckedPrice ?? price, checkedAt: lastCheckedAt }]
     : [savedPrice, ...changes];
 }
