@@ -28,6 +28,22 @@ export function buildReminderNotification(
   };
 }
 
+/** Replaces the reminder after its "Skip it" could not be stored, so the action can be retried. */
+export function buildSkipFailureNotification(
+  hold: Hold,
+  settings: Settings,
+  { clock }: Services,
+): LocalNotification {
+  return {
+    id: getReminderId(hold),
+    holdId: hold.id,
+    kind: 'cooldownEnd',
+    title: hold.title,
+    body: i18n.t('saveFailed'),
+    isSilent: isInQuietHours(clock.getNowMs(), settings),
+  };
+}
+
 export function buildPriceDropNotification(
   hold: Hold,
   newPrice: number,

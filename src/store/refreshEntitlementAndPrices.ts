@@ -1,8 +1,9 @@
 import { SECOND_MS } from '../domain/time/duration';
+import { ignoreError } from '../libs/utils/ignoreError';
 import { withTimeout } from '../libs/utils/withTimeout';
 import type { AppStore } from './appStore';
 
-/** After this long, price checks go ahead under the cached tier. */
+/** After this timeout, as after a failure, price checks go ahead under the cached tier. */
 const ENTITLEMENT_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** The entitlement is checked first, because price checks stop when it has expired. */
@@ -10,6 +11,10 @@ export async function refreshEntitlementAndPrices(
   { actions }: AppStore,
   deadlineMs?: number,
 ): Promise<void> {
-  await withTimeout(actions.refreshEntitlement(), ENTITLEMENT_TIMEOUT_MS, undefined);
+  await withTimeout(
+    actions.refreshEntitlement().catch(ignoreError),
+    ENTITLEMENT_TIMEOUT_MS,
+    undefined,
+  );
   await actions.checkPrices(deadlineMs);
 }

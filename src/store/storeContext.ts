@@ -8,6 +8,7 @@ import type { Services } from '../services/services';
 import { createRepository } from '../storage/repository';
 import { createInitialState, type AppState } from './appState';
 import { deleteDroppedPhotos, deleteUnreferencedPhotos } from './photoCleanup';
+import { validateChangedRecords } from './validateChangedRecords';
 
 /** What actions are built on. Its asynchronous methods run one at a time, in call order. */
 export interface StoreContext {
@@ -18,7 +19,7 @@ export interface StoreContext {
   loadData(): Promise<boolean>;
   /**
    * Applies a domain rule to the latest data, writes the result, then publishes it. Rejects, and
-   * changes nothing, when the data is not loaded or the write fails.
+   * changes nothing, when the data is not loaded, a record is invalid or the write fails.
    */
   updateData(applyRule: (data: AppData, nowMs: number) => DataChange): Promise<DataChange>;
   /** Overwrites the stored data, even when it is unreadable. Only for a confirmed deletion. */
@@ -60,6 +61,7 @@ export function createStoreContext(services: Services): StoreContext {
 
   async function commitData(data: AppData): Promise<void> {
     const previousData = getData();
+    validateChangedRecords(previousData, data);
     await repository.saveData(data);
     state.setState({ loadStatus: 'loaded', data });
     await deleteDroppedPhotos(photoStorage, previousData, data);

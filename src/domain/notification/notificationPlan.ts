@@ -5,7 +5,7 @@ import { isActiveHold, listHoldsByStatus } from '../hold/holdStatus';
 import type { Settings } from '../settings/settings';
 
 /** Android's limit of pending notifications. The limit on iOS is 64. */
-export const MAX_SCHEDULED_REMINDERS = 50;
+const MAX_SCHEDULED_REMINDERS = 50;
 export const QUIET_HOURS_START = 22;
 export const QUIET_HOURS_END = 8;
 
@@ -25,16 +25,21 @@ export function isInQuietHours(timeMs: number, settings: Settings): boolean {
   return settings.quietHoursEnabled && (hour >= QUIET_HOURS_START || hour < QUIET_HOURS_END);
 }
 
-export function planNotifications({ holds, settings }: AppData): NotificationPlan {
+/** `scheduledIds` are the notifications that the platform has not delivered yet. */
+export function planNotifications(
+  { holds, settings }: AppData,
+  scheduledIds: string[],
+): NotificationPlan {
   const activeHolds = holds.filter(isActiveHold);
   const holdsWithReminder = settings.notifyOnEnd ? activeHolds : [];
-  const waitingHolds = listHoldsByStatus(holdsWithReminder, 'waiting');
-  const holdsToSchedule = waitingHolds.slice(0, MAX_SCHEDULED_REMINDERS);
-  // An inexact alarm can be late, so a ready hold keeps its pending reminder.
   const readyIds = listHoldsByStatus(holdsWithReminder, 'ready').map(getReminderId);
+  // An inexact alarm can be late, so a ready hold keeps its pending reminder.
+  const lateIds = readyIds.filter(id => scheduledIds.includes(id));
+  const availableCount = Math.max(0, MAX_SCHEDULED_REMINDERS - lateIds.length);
+  const holdsToSchedule = listHoldsByStatus(holdsWithReminder, 'waiting').slice(0, availableCount);
   return {
     holdsToSchedule,
-    validScheduledIds: new Set([...readyIds, ...holdsToSchedule.map(getReminderId)]),
+    validScheduledIds: new Set([...lateIds, ...holdsToSchedule.map(getReminderId)]),
     validDeliveredIds: new Set([...readyIds, ...activeHolds.map(getPriceDropNotificationId)]),
   };
 }

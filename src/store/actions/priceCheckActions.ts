@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
 import type { Hold } from '../../domain/hold/hold';
 import {
@@ -6,6 +7,7 @@ import {
   recordPriceCheck,
 } from '../../domain/priceCheck/priceCheckResult';
 import { listDuePriceChecks, type LinkedHold } from '../../domain/priceCheck/priceCheckSchedule';
+import { ignoreError } from '../../libs/utils/ignoreError';
 import { FETCH_TIMEOUT_MS } from '../../services/pageFetcher.service';
 import { fetchProduct } from '../fetchProduct';
 import { buildPriceDropNotification } from '../notificationContent';
@@ -14,14 +16,15 @@ import type { StoreContext } from '../storeContext';
 const CONCURRENT_CHECK_COUNT = 3;
 
 export interface PriceCheckActions {
-  /** Checks the holds that are due. Starts no request that could run past `deadlineMs`. */
+  /** Checks the due holds. Starts no request that could run past `deadlineMs`. Never rejects. */
   checkPrices(deadlineMs?: number): Promise<void>;
 }
 
 export function createPriceCheckActions(context: StoreContext): PriceCheckActions {
   const { services, getData, updateData } = context;
   const { clock, notifier } = services;
-  const inFlightHoldIds = new Set<string>();
+  // An overlapping run waits, and then finds that the checked holds are no longer due.
+  const mutex = new Mutex();
 
   async function recordPrice(checkedHold: Hold, price: number | null): Promise<void> {
     const previousPricePoints = getData().pricePoints;
@@ -38,37 +41,33 @@ export function createPriceCheckActions(context: StoreContext): PriceCheckAction
   }
 
   async function checkHold(hold: LinkedHold): Promise<void> {
-    inFlightHoldIds.add(hold.id);
-    try {
-      const product = await fetchProduct(services, hold.url);
-      if (product.ok) {
-        await recordPrice(hold, getUsablePrice(product.value.price, hold));
-      } else if (product.error !== 'offline') {
-        await recordPrice(hold, null);
+    const product = await fetchProduct(services, hold.url);
+    if (product.ok) {
+      await recordPrice(hold, getUsablePrice(product.value.price, hold));
+    } else if (product.error !== 'offline') {
+      await recordPrice(hold, null);
+    }
+  }
+
+  /** Reads the due holds again for each request, because the user can change them during a run. */
+  async function runWorker(attemptedHoldIds: Set<string>, deadlineMs: number): Promise<void> {
+    while (clock.getNowMs() + FETCH_TIMEOUT_MS <= deadlineMs) {
+      const dueHolds = listDuePriceChecks(getData(), clock.getNowMs());
+      const hold = dueHolds.find(({ id }) => !attemptedHoldIds.has(id));
+      if (hold === undefined) {
+        return;
       }
-    } finally {
-      inFlightHoldIds.delete(hold.id);
+      attemptedHoldIds.add(hold.id);
+      await checkHold(hold).catch(ignoreError);
     }
   }
 
   return {
-    async checkPrices(deadlineMs = Infinity) {
-      const attemptedHoldIds = new Set<string>();
-
-      async function runWorker(): Promise<void> {
-        while (clock.getNowMs() + FETCH_TIMEOUT_MS <= deadlineMs) {
-          const hold = listDuePriceChecks(getData(), clock.getNowMs()).find(
-            ({ id }) => !attemptedHoldIds.has(id) && !inFlightHoldIds.has(id),
-          );
-          if (hold === undefined) {
-            return;
-          }
-          attemptedHoldIds.add(hold.id);
-          await checkHold(hold);
-        }
-      }
-
-      await Promise.allSettled(Array.from({ length: CONCURRENT_CHECK_COUNT }, runWorker));
-    },
+    checkPrices: (deadlineMs = Infinity) =>
+      mutex.runExclusive(async () => {
+        const attemptedHoldIds = new Set<string>();
+        const startWorker = (): Promise<void> => runWorker(attemptedHoldIds, deadlineMs);
+        await Promise.all(Array.from({ length: CONCURRENT_CHECK_COUNT }, startWorker));
+      }),
   };
 }

@@ -29,7 +29,7 @@ export function createNotificationSynchronizer(context: StoreContext): Synchroni
       ]);
       // A reminder that was delivered a moment ago must find its hold ready.
       await refreshStatuses();
-      const plan = planNotifications(getData());
+      const plan = planNotifications(getData(), scheduledIds);
       const staleIds = [
         ...scheduledIds.filter(id => !plan.validScheduledIds.has(id)),
         ...deliveredIds.filter(id => !plan.validDeliveredIds.has(id)),
