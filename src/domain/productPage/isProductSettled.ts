@@ -13,7 +13,7 @@ function isCompleteProduct({ hasVariant, image, offers }: JsonObject): boolean {
   return hasVariant !== undefined || (offers !== undefined && image !== undefined);
 }
 
-/** A name that only resembles the heading can be an accessory's, with the main product to follow. */
+/** A name that only resembles the heading can be that of an accessory. */
 function hasExactName(product: JsonObject, document: PageDocument, heading: PageElement): boolean {
   const nameWords = splitWords(readName(product) ?? '');
   const headingWords = splitWords(getText(document, heading));
@@ -32,7 +32,7 @@ function isAmazonProductComplete(document: PageDocument): boolean {
   );
 }
 
-/** Returns whether the part of the page that is parsed so far holds everything about its product. */
+/** Returns whether the part parsed so far holds everything about the page's product. */
 export function isProductSettled(document: PageDocument): boolean {
   if (!isAmazonPage(document) && !document.jsonLdNodes.some(isCompleteProduct)) {
     return false;

@@ -10,6 +10,7 @@ describe('url', () => {
     `Desk Lamp${LINK}`,
     `Look: ${LINK}.`,
     `(${LINK})`,
+    `Seen on example.com/uk ${LINK}`,
     `“${LINK}”`,
     `${LINK}。快来看`,
     `${LINK} Get the app: https://app.example/`,
@@ -25,7 +26,7 @@ describe('url', () => {
     expect(parseSharePayload({ text: `Desk Lamp ${url}` }).url).toBe(url);
   });
 
-  test.each(['www.example.com', 'example.com/p/1'])('gets a scheme for %s', address => {
+  test.each(['www.example.com/', 'example.com/p/1'])('gets a scheme for %s', address => {
     expect(parseSharePayload({ text: `Lamp ${address}` }).url).toBe(`https://${address}`);
   });
 

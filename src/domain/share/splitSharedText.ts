@@ -1,6 +1,6 @@
 import { find as findLinks } from 'linkifyjs';
 
-import { MAX_URL_LENGTH } from '../link/parseLink';
+import { isWebUrl, MAX_URL_LENGTH } from '../link/parseLink';
 import type { SharePayload } from './sharePayload';
 
 export type SharedContent = Pick<SharePayload, 'text' | 'subject' | 'url'>;
@@ -9,7 +9,7 @@ export type SharedContent = Pick<SharePayload, 'text' | 'subject' | 'url'>;
 const MAX_PROSE_LENGTH = 2000;
 const MAX_LINK_SEARCH_LENGTH = 50_000;
 
-/** A scheme needs no space before it, as apps append links to titles. CJK punctuation ends a link. */
+/** Apps append links to titles without a space. CJK punctuation ends a link. */
 const LINK_CANDIDATES =
   /(?:https?:\/\/|\bwww\.|(?<!\S)(?:[a-z\d-]{1,63}\.){1,3}[a-z]{2,10}\/)[^\s<>"“”«»\u200b-\u200f\u3000-\u303f\uff01-\uff1f]+/gi;
 const MAX_CANDIDATE_COUNT = 10;
@@ -20,10 +20,11 @@ function parseCandidate(candidate: string): string | undefined {
     : findLinks(candidate, 'url', { defaultProtocol: 'https' })[0]?.href;
 }
 
-/** Returns the first link in `text`, without the punctuation that follows it. */
+/** Returns the first link in `text`, preferring one with a scheme, without trailing punctuation. */
 export function findFirstLink(text: string): string | null {
   const candidates = text.slice(0, MAX_LINK_SEARCH_LENGTH).match(LINK_CANDIDATES) ?? [];
-  return candidates.slice(0, MAX_CANDIDATE_COUNT).map(parseCandidate).find(Boolean) ?? null;
+  const rankedCandidates = [...candidates.filter(isWebUrl), ...candidates];
+  return rankedCandidates.slice(0, MAX_CANDIDATE_COUNT).map(parseCandidate).find(Boolean) ?? null;
 }
 
 /** Returns the lines of `text` without its links. A link also ends a line. */

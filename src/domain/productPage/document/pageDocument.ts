@@ -14,7 +14,7 @@ export interface TextNode {
   /** Still contains its character references. */
   rawText: string;
   parent: PageElement;
-  /** What lies between the previous text node and this one: a block boundary, a space or nothing. */
+  /** What separates this node from the previous one: a block boundary, a space or nothing. */
   separator: '\n' | ' ' | '';
 }
 

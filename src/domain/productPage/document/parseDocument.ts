@@ -33,7 +33,7 @@ export async function parseDocument(
     jsonLdNodes: isBareJsonLd(html) ? parseJsonLd(html) : [],
     currencyScripts: [],
   };
-  // Without entity decoding the tokenizer skips text natively. The few strings used are decoded later.
+  // Without entity decoding the tokenizer skips text natively. Strings are decoded on use.
   const parser = new Parser(createDocumentHandler(document), {
     decodeEntities: false,
     detachStrings: false,

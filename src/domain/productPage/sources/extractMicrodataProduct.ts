@@ -18,7 +18,7 @@ function findProducts(
     .filter(([element, item]) => isProductNode(item) && containsElement(element, heading))
     .pop()?.[1];
   if (enclosingProduct !== undefined) {
-    // The heading supplies the title: a wide scope also collects the names of brands and breadcrumbs.
+    // The heading supplies the title: a wide scope also collects brand and breadcrumb names.
     return [{ ...enclosingProduct, name: null }];
   }
   return findMainProducts([...items.values()], document, heading);

@@ -30,7 +30,7 @@ function isFormerPrice(price: DisplayedPrice, prices: DisplayedPrice[]): boolean
   );
 }
 
-/** Themes also call an undiscounted price "regular", so these rules need a lower price beside it. */
+/** Themes also call an undiscounted price "regular", so each rule needs a lower neighbor. */
 export function markFormerPrices(prices: DisplayedPrice[]): DisplayedPrice[] {
   return prices.map(price => (isFormerPrice(price, prices) ? { ...price, role: 'former' } : price));
 }
