@@ -1,4 +1,6 @@
 export const MAX_GOAL_NAME_LENGTH = 60;
+/** In UTF-16 code units. The longest standard emoji has 15. */
+export const MAX_GOAL_EMOJI_LENGTH = 32;
 
 export interface GoalInput {
   name: string;

@@ -1,5 +1,5 @@
 import type { DecidedHold, Hold } from '../hold/hold';
-import { isSkippedHold } from '../hold/holdStatus';
+import { isActiveHold, isSkippedHold } from '../hold/holdStatus';
 import type { Goal } from './goal';
 
 /** Amounts are never converted, so a skip counts toward a goal only in the goal's currency. */
@@ -7,12 +7,28 @@ export function canCreditGoal(goal: Goal, currency: string): boolean {
   return goal.currency === currency;
 }
 
+function isCreditableHold(goal: Goal, hold: Hold): boolean {
+  return hold.goalId === goal.id && canCreditGoal(goal, hold.currency);
+}
+
 /** Returns the skips that count toward `goal`, earliest first. */
 export function listCreditedHolds(goal: Goal, holds: Hold[]): DecidedHold[] {
   return holds
-    .filter(hold => hold.goalId === goal.id && canCreditGoal(goal, hold.currency))
+    .filter(hold => isCreditableHold(goal, hold))
     .filter(isSkippedHold)
     .sort((first, second) => first.decidedAt - second.decidedAt);
+}
+
+/** Returns what `goal` would gain if each of its active holds were skipped. */
+export function getPotentialCredit(
+  goal: Goal,
+  holds: Hold[],
+): { holdCount: number; amountMinor: number } {
+  const activeHolds = holds.filter(hold => isCreditableHold(goal, hold) && isActiveHold(hold));
+  return {
+    holdCount: activeHolds.length,
+    amountMinor: activeHolds.reduce((totalMinor, hold) => totalMinor + hold.price, 0),
+  };
 }
 
 /** Returns the same array when no goal changes. */
@@ -44,7 +60,7 @@ export function getGoalPercent(goal: Goal, additionalMinor: number = 0): number 
 /** True when `skippedHold` is the credit that took `goal` to its target. */
 export function isGoalReachedBy(goal: Goal, skippedHold: Hold): boolean {
   return (
-    canCreditGoal(goal, skippedHold.currency) &&
+    isCreditableHold(goal, skippedHold) &&
     goal.reachedAt !== null &&
     goal.creditedMinor - skippedHold.price < goal.targetMinor
   );

@@ -35,9 +35,10 @@ export function archiveGoal(data: AppData, id: string, nowMs: number): DataChang
 }
 
 export function restoreGoal(data: AppData, id: string, nowMs: number): DataChange {
-  return canAddGoal(data)
-    ? changeGoal(data, id, { archived: false }, nowMs)
-    : createFailure('goalLimit');
+  if (findById(data.goals, id)?.archived && !canAddGoal(data)) {
+    return createFailure('goalLimit');
+  }
+  return changeGoal(data, id, { archived: false }, nowMs);
 }
 
 export function deleteGoal(data: AppData, id: string): DataChange {
