@@ -9,10 +9,13 @@ export const STORE_REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 export type StoreRequestError = BillingError | { code: 'timeout' };
 
+/** `notSaved` means that the store completed the purchase, but the tier could not be written. */
+export type PurchaseError = BillingError | { code: 'notSaved' };
+
 export interface BillingActions {
   loadPlans(): Promise<Result<Plan[], StoreRequestError>>;
   /** Has no timeout, because it includes the time that the user spends in the store's sheet. */
-  purchasePlan(planId: PlanId): Promise<Result<'purchased' | 'pending', BillingError>>;
+  purchasePlan(planId: PlanId): Promise<Result<'purchased' | 'pending', PurchaseError>>;
   restorePurchases(): Promise<Result<Entitlement, StoreRequestError>>;
   /** A failed check keeps the cached tier. */
   refreshEntitlement(): Promise<void>;
@@ -21,16 +24,35 @@ export interface BillingActions {
 
 export function createBillingActions({ services, updateData }: StoreContext): BillingActions {
   const { billing, connectivity } = services;
-  let appliedAnswerCount = 0;
+  let grantCount = 0;
 
-  async function applyEntitlement({ isPlus }: Entitlement): Promise<void> {
-    // The store's cache can be empty while offline, which is not an expiry.
-    if (isPlus || (await connectivity.isOnline())) {
-      appliedAnswerCount += 1;
-      await updateData((data, nowMs) =>
-        changeSettings(data, { isPlus, entitlementCheckedAt: nowMs }),
-      );
+  /**
+   * A negative answer is not an expiry while offline, when the store's cache can be empty, or when
+   * Plus was granted after the request started.
+   */
+  async function saveEntitlement(
+    { isPlus }: Entitlement,
+    grantCountAtStart: number = grantCount,
+  ): Promise<void> {
+    if (isPlus) {
+      grantCount += 1;
+    } else if (!(await connectivity.isOnline()) || grantCount !== grantCountAtStart) {
+      return;
     }
+    await updateData((data, nowMs) =>
+      changeSettings(data, { isPlus, entitlementCheckedAt: nowMs }),
+    );
+  }
+
+  async function queryAndSaveEntitlement(
+    request: () => Promise<Result<Entitlement, BillingError>>,
+  ): Promise<Result<Entitlement, BillingError>> {
+    const grantCountAtStart = grantCount;
+    const result = await request();
+    if (result.ok) {
+      await saveEntitlement(result.value, grantCountAtStart);
+    }
+    return result;
   }
 
   async function sendStoreRequest<Value>(
@@ -43,36 +65,29 @@ export function createBillingActions({ services, updateData }: StoreContext): Bi
   }
 
   return {
-    applyEntitlement,
+    applyEntitlement: entitlement => saveEntitlement(entitlement),
 
     loadPlans: () => sendStoreRequest(() => billing.getPlans()),
 
     async purchasePlan(planId) {
       const result = await billing.purchase(planId);
-      if (result.ok && result.value === 'purchased') {
-        await applyEntitlement({ isPlus: true });
+      if (!result.ok || result.value === 'pending') {
+        return result;
       }
-      return result;
+      // A rejection would offer Retry, which would start a second purchase.
+      return saveEntitlement({ isPlus: true }).then(
+        () => result,
+        () => createFailure({ code: 'notSaved' }),
+      );
     },
 
-    // The answer is applied inside the request, so it also counts when a sign-in prompt outlasts
-    // the timeout.
+    // The answer is saved inside the request, so it also counts when a sign-in prompt outlasts the
+    // timeout.
     restorePurchases: () =>
-      sendStoreRequest(async () => {
-        const result = await billing.restore();
-        if (result.ok) {
-          await applyEntitlement(result.value);
-        }
-        return result;
-      }),
+      sendStoreRequest(() => queryAndSaveEntitlement(() => billing.restore())),
 
     async refreshEntitlement() {
-      const answerCountAtStart = appliedAnswerCount;
-      const result = await billing.getEntitlement();
-      // A purchase that completed during the check is the newer answer.
-      if (result.ok && appliedAnswerCount === answerCountAtStart) {
-        await applyEntitlement(result.value);
-      }
+      await queryAndSaveEntitlement(() => billing.getEntitlement());
     },
   };
 }
