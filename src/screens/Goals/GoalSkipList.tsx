@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { HoldRow } from '../../components/HoldRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import type { Goal } from '../../domain/goal/goal';
+import { listCreditedHolds } from '../../domain/goal/goalCredit';
+import { useAppData } from '../../libs/hooks/useAppStore';
+import { useFormatter } from '../../libs/hooks/useFormatter';
+import { SCREEN_MARGIN } from '../../libs/theme';
+
+interface GoalSkipListProps {
+  goal: Goal;
+  /** Scroll with the list, above it. */
+  children: ReactNode;
+}
+
+/** The skips that count toward `goal`, latest first. */
+export function GoalSkipList({ goal, children }: GoalSkipListProps): ReactElement {
+  const { t } = useTranslation('goals');
+  const { formatDay } = useFormatter();
+  const holds = useAppData(data => data.holds);
+  const skips = useMemo(() => listCreditedHolds(goal, holds).reverse(), [goal, holds]);
+  return (
+    <FlashList
+      data={skips}
+      keyExtractor={hold => hold.id}
+      renderItem={({ item }) => <HoldRow hold={item} caption={formatDay(item.decidedAt)} />}
+      ListHeaderComponent={
+        <View>
+          {children}
+          {skips.length > 0 && (
+            <SectionHeader title={t('detail.skips')} detail={String(skips.length)} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        goal.archived ? null : (
+          <View style={styles.empty}>
+            <AppText weight="semibold" isCentered>
+              {t('detail.noSkips')}
+            </AppText>
+            <AppText variant="caption" color="textMuted" isCentered>
+              {t('detail.noSkipsHint')}
+            </AppText>
+          </View>
+        )
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  empty: { paddingHorizontal: 16, paddingVertical: 32, gap: 4 },
+});

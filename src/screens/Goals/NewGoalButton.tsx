@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, type ButtonVariant } from '../../components/Button';
+import { canAddGoal } from '../../domain/tier/tierRules';
+import { useAppData } from '../../libs/hooks/useAppStore';
+import { usePaywall } from '../../libs/hooks/usePaywall';
+
+export function NewGoalButton({ variant }: { variant: ButtonVariant }): ReactElement {
+  const { t } = useTranslation('goals');
+  const navigation = useNavigation();
+  const canCreateGoal = useAppData(canAddGoal);
+  const openPaywall = usePaywall();
+  const openForm = (): void => navigation.navigate('GoalForm');
+  return (
+    <Button
+      label={t('create')}
+      icon="add"
+      variant={variant}
+      hasPlusBadge={!canCreateGoal}
+      onPress={canCreateGoal ? openForm : () => openPaywall('goalLimit', openForm)}
+    />
+  );
+}
