@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { Camera, CameraPreviewProps } from '../../src/services/camera.service';
 import { getSampleImageUri } from '../samples/sampleImages';
@@ -8,7 +8,7 @@ import { createTemporaryPhoto } from './fakePhotos';
 const SCENE_URI = getSampleImageUri('desk-lamp');
 
 export function createFakeCamera(device: FakeDevice): Camera {
-  function Preview({ ref, onUnavailable }: CameraPreviewProps): ReactElement {
+  function Preview({ ref, isActive, onUnavailable }: CameraPreviewProps): ReactNode {
     useImperativeHandle(ref, () => ({
       takePhoto: async () => createTemporaryPhoto(device, SCENE_URI),
     }));
@@ -17,7 +17,11 @@ export function createFakeCamera(device: FakeDevice): Camera {
         onUnavailable();
       }
     }, [onUnavailable]);
-    return <Image source={{ uri: SCENE_URI }} style={StyleSheet.absoluteFill} />;
+    return (
+      isActive && (
+        <Image testID="camera-feed" source={{ uri: SCENE_URI }} style={StyleSheet.absoluteFill} />
+      )
+    );
   }
 
   return {

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { formatCooldown } from '../libs/format/formatDuration';
 import { useTier } from '../libs/hooks/useAppStore';
 import { usePaywall } from '../libs/hooks/usePaywall';
+import { useSheetVisibility } from '../libs/hooks/useSheetVisibility';
 import { CooldownSheet } from './CooldownSheet';
 import { ListRow } from './ListRow';
 
@@ -16,8 +17,7 @@ interface CooldownRowProps {
 export function CooldownRow({ label, onChange, ...cooldown }: CooldownRowProps): ReactElement {
   const { hasCustomCooldowns } = useTier();
   const openPaywall = usePaywall();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const openSheet = (): void => setIsSheetVisible(true);
+  const { openSheet, sheetProps } = useSheetVisibility();
   return (
     <>
       <ListRow
@@ -27,12 +27,7 @@ export function CooldownRow({ label, onChange, ...cooldown }: CooldownRowProps):
         hasPlusBadge={!hasCustomCooldowns}
         onPress={hasCustomCooldowns ? openSheet : () => openPaywall('customCooldown', openSheet)}
       />
-      <CooldownSheet
-        {...cooldown}
-        isVisible={isSheetVisible}
-        onSelect={onChange}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <CooldownSheet {...cooldown} {...sheetProps} onSelect={onChange} />
     </>
   );
 }

@@ -63,6 +63,22 @@ defineScreenshot('capture-errors', free, async page => {
   await getField(page, 'Link').fill('lamp');
   await pressButtons(page, 'Save');
 });
+defineScreenshot('capture-typing', free, page => fillNewHold(page, 'Garden chair', '59.9'));
+defineScreenshot('capture-typing-de', { ...free, locale: 'de-DE' }, page =>
+  fillNewHold(page, 'Gartenstuhl', '9999999,99'),
+);
+defineScreenshot('capture-shared-ja', { ...free, locale: 'ja-JP' }, page =>
+  sharePayload(
+    page,
+    { text: 'デスクライト ¥3,900 https://akari.example/1' },
+    'Price from the share',
+  ),
+);
+defineScreenshot('capture-notices', free, async page => {
+  await fillNewHold(page, 'Garden chair', '59');
+  await pressButtons(page, 'Close', 'Keep draft', 'Add a hold');
+  await sharePayload(page, SAMPLE_SHARES.Product, 'opens after this one');
+});
 defineScreenshot('capture-write-failure', free, async page => {
   await fillNewHold(page, 'Garden chair', '59');
   await setDeviceState(page, { storageFault: 'write' });
@@ -71,6 +87,7 @@ defineScreenshot('capture-write-failure', free, async page => {
 
 defineSheetScreenshot('capture-sheet-goal', { scenario: 'plus' }, /Counts toward/);
 defineSheetScreenshot('capture-sheet-cooldown', { scenario: 'plus' }, /^Wait/);
+defineSheetScreenshot('capture-sheet-currency', free, 'Currency: USD');
 defineSheetScreenshot('capture-sheet-photo', free, 'Photo, Change');
 defineSheetScreenshot('capture-sheet-note', free, 'Note, Add');
 defineSheetScreenshot('capture-sheet-close', free, 'Close');
@@ -79,3 +96,7 @@ defineCameraScreenshot('camera', {});
 defineCameraScreenshot('camera-review', {}, 'Take photo');
 defineCameraScreenshot('camera-denied', { cameraPermission: 'denied' });
 defineCameraScreenshot('camera-unavailable', { hasCamera: false });
+
+defineScreenshot('browser-other-app', { scenario: 'plus' }, page =>
+  pressButtons(page, /^Wireless headphones/, 'Open link', 'Open the shop’s app'),
+);

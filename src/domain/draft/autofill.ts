@@ -1,13 +1,20 @@
 import { MAX_TITLE_LENGTH } from '../hold/hold';
+import { parseLink } from '../link/parseLink';
 import { formatPriceInput } from '../money/formatAmount';
 import { convertToMinorUnits, isValidAmount } from '../money/minorUnits';
 import type { ExtractedProduct } from '../productPage/extractProduct';
+import type { Settings } from '../settings/settings';
 import { findSharedPrice } from '../share/findSharedPrice';
 import { parseSharePayload } from '../share/parseSharePayload';
-import type { SharePayload } from '../share/sharePayload';
+import type { SharedContent } from '../share/splitSharedText';
 import { truncateText } from '../text/truncateText';
 import { applyAutofillValues, applyUserValues, isFieldTouched } from './changeDraft';
 import type { HoldDraft, PriceSource } from './holdDraft';
+
+export interface TextChange {
+  field: 'title' | 'urlText';
+  text: string;
+}
 
 interface AutofillPrice {
   decimalAmount: string;
@@ -15,16 +22,23 @@ interface AutofillPrice {
   priceSource: PriceSource;
 }
 
+/** Returns the draft's link when autofill is on and that page has not filled the form yet. */
+export function getUnreadLink(draft: HoldDraft, settings: Settings): string | null {
+  const url = parseLink(draft.urlText);
+  return settings.linkAutofillEnabled && url !== draft.autofillUrl ? url : null;
+}
+
 export function applySharedText(
   draft: HoldDraft,
-  payload: Pick<SharePayload, 'text' | 'subject' | 'url'>,
+  content: SharedContent,
   locale: string,
 ): HoldDraft {
-  const { url, title } = parseSharePayload(payload);
-  const baseDraft = draft.autofillUrl === null ? draft : clearAutofilledValues(draft);
-  const titledDraft = title === null ? baseDraft : applyAutofillValues(baseDraft, { title });
-  const filledDraft = { ...titledDraft, urlText: url ?? '' };
-  const price = findSharedPrice(payload);
+  const { url, title } = parseSharePayload(content);
+  const filledDraft = {
+    ...applyAutofillValues(draft, { title: title ?? draft.title }),
+    urlText: url ?? '',
+  };
+  const price = findSharedPrice(content);
   if (price === null) {
     return filledDraft;
   }
@@ -38,14 +52,39 @@ export function applySharedText(
 /** A link pasted into the link field, or into the title of a form that has neither, acts as a share. */
 export function applyPastedText(
   draft: HoldDraft,
-  field: 'title' | 'urlText',
-  text: string,
+  { field, text }: TextChange,
+  settings: Settings,
   locale: string,
 ): HoldDraft {
   const acceptsLink = field === 'urlText' || draft.title + draft.urlText === '';
-  return acceptsLink && parseSharePayload({ text }).url !== null
-    ? applySharedText(draft, { text }, locale)
-    : applyUserValues(draft, { [field]: text });
+  const url = acceptsLink ? parseSharePayload({ text }).url : null;
+  if (url === null) {
+    return applyUserValues(draft, { [field]: text });
+  }
+  const previousUrl = draft.autofillUrl ?? parseLink(draft.urlText);
+  return url === previousUrl
+    ? { ...draft, urlText: url }
+    : applySharedText(resetAutofill(draft, previousUrl, settings), { text }, locale);
+}
+
+/**
+ * Prepares the draft for a new link. Fields that the user emptied can be filled again, and the
+ * values that came with `previousUrl` are removed, so that two products are never mixed.
+ */
+export function resetAutofill(
+  draft: HoldDraft,
+  previousUrl: string | null,
+  settings: Settings,
+): HoldDraft {
+  const touchedFields = draft.touchedFields.filter(field => draft[field] !== '');
+  if (previousUrl === null) {
+    return { ...draft, touchedFields };
+  }
+  const currency = touchedFields.includes('priceText') ? draft.currency : settings.currency;
+  return applyAutofillValues(
+    { ...draft, touchedFields, priceSource: 'user', autofillUrl: null },
+    { title: '', priceText: '', currency, imagePath: null },
+  );
 }
 
 export function applyExtractedProduct(
@@ -71,12 +110,6 @@ export function applyExtractedProduct(
     },
     locale,
   );
-}
-
-/** Removes what the previous link's page supplied, so that two products are never mixed. */
-export function clearAutofilledValues(draft: HoldDraft): HoldDraft {
-  const clearedDraft = applyAutofillValues(draft, { title: '', priceText: '', imagePath: null });
-  return { ...clearedDraft, priceSource: 'user', autofillUrl: null };
 }
 
 /** An amount and its currency are set together or not at all. */

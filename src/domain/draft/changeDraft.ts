@@ -27,6 +27,12 @@ export function preselectGoal(draft: HoldDraft, data: AppData): HoldDraft {
   return applyAutofillValues(draft, { goalId: getDefaultGoalId(data, draft.currency) });
 }
 
+/** A page's image can reach the hold while Edit is already open without it. */
+export function includeLatePhoto(draft: HoldDraft, { holds }: AppData): HoldDraft {
+  const imagePath = draft.imagePath ?? findById(holds, draft.id)?.imagePath ?? null;
+  return applyAutofillValues(draft, { imagePath });
+}
+
 /** True when closing the form would lose something. */
 export function hasUnsavedChanges(draft: HoldDraft, data: AppData, locale: string): boolean {
   const editedHold = draft.mode === 'edit' ? findById(data.holds, draft.id) : null;
@@ -35,5 +41,6 @@ export function hasUnsavedChanges(draft: HoldDraft, data: AppData, locale: strin
     return imagePath !== null || (title + priceText + urlText + note).trim() !== '';
   }
   const savedValues = createEditDraft(editedHold, locale);
-  return DRAFT_FIELDS.some(field => draft[field] !== savedValues[field]);
+  const values = includeLatePhoto(draft, data);
+  return DRAFT_FIELDS.some(field => values[field] !== savedValues[field]);
 }

@@ -2,13 +2,18 @@ import type { AppData } from '../appData';
 import { findById } from '../records';
 import type { SharePayload } from '../share/sharePayload';
 import { applySharedText } from './autofill';
+import { preselectGoal } from './changeDraft';
 import { createEmptyDraft } from './createDraft';
 import type { HoldDraft } from './holdDraft';
 
-/**
- * Returns the draft that Capture opens by itself: one that was interrupted, or else one for the
- * oldest share that has neither a draft nor a hold.
- */
+/** Returns the payloads that have neither a stored draft nor a hold, oldest first. */
+export function getPendingShares(data: AppData, sharePayloads: SharePayload[]): SharePayload[] {
+  return sharePayloads.filter(
+    ({ id }) => findById(data.drafts, id) === null && findById(data.holds, id) === null,
+  );
+}
+
+/** Returns the draft that Capture opens by itself: an interrupted one, or else the oldest share. */
 export function getPendingDraft(
   data: AppData,
   sharePayloads: SharePayload[],
@@ -18,10 +23,8 @@ export function getPendingDraft(
   if (interruptedDraft !== undefined) {
     return interruptedDraft;
   }
-  const payload = sharePayloads.find(
-    ({ id }) => findById(data.drafts, id) === null && findById(data.holds, id) === null,
-  );
+  const [payload] = getPendingShares(data, sharePayloads);
   return payload === undefined
     ? null
-    : applySharedText(createEmptyDraft(payload.id, data), payload, locale);
+    : preselectGoal(applySharedText(createEmptyDraft(payload.id, data), payload, locale), data);
 }

@@ -3,8 +3,6 @@ import type { Hold } from '../hold/hold';
 import { isActiveHold } from '../hold/holdStatus';
 import { findById, removeById, removeMatching, upsertById } from '../records';
 import { createSuccess } from '../result';
-import type { Settings } from '../settings/settings';
-import { getAllowedCooldownHours } from '../tier/tierRules';
 import type { HoldDraft } from './holdDraft';
 
 export function storeDraft(data: AppData, draft: HoldDraft): DataChange {
@@ -13,15 +11,6 @@ export function storeDraft(data: AppData, draft: HoldDraft): DataChange {
 
 export function deleteDraft(data: AppData, id: string): DataChange {
   return createSuccess({ ...data, drafts: removeById(data.drafts, id) });
-}
-
-/** The entitlement may have expired since the draft was stored. */
-export function resumeDraft(draft: HoldDraft, settings: Settings): HoldDraft {
-  const cooldownHours =
-    draft.mode === 'create'
-      ? getAllowedCooldownHours(settings, draft.cooldownHours)
-      : draft.cooldownHours;
-  return { ...draft, cooldownHours, isDeferred: false };
 }
 
 /** A new-hold draft is obsolete once its hold exists, and an edit once its hold is not active. */

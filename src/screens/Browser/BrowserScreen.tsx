@@ -5,18 +5,17 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextButton } from '../../components/TextButton';
+import { getNavigationKind } from '../../domain/link/getNavigationKind';
 import { getDisplayHost, isWebUrl, upgradeToHttps } from '../../domain/link/parseLink';
 import { useAction } from '../../libs/hooks/useAction';
 import { useServices } from '../../libs/hooks/useAppStore';
 import { useColors } from '../../libs/theme';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { BrowserViewHandle } from '../../services/browser.service';
-
-/** Checkout pages build their frames on these, and neither can launch another app. */
-const BLANK_DOCUMENT_URLS = ['about:blank', 'about:srcdoc'];
 
 export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElement {
   const { t } = useTranslation(['browser', 'common']);
@@ -27,6 +26,7 @@ export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElem
   const [location, setLocation] = useState({ url: startUrl, canGoBack: false });
   const [progress, setProgress] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
+  const [isAppNoticeVisible, setIsAppNoticeVisible] = useState(false);
   const openExternally = useAction(
     () => linking.openInSystemBrowser(location.url),
     t('openFailed'),
@@ -45,6 +45,14 @@ export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElem
       return () => subscription.remove();
     }, [canGoBack]),
   );
+
+  function shouldLoadUrl(url: string): boolean {
+    const kind = getNavigationKind(url);
+    if (kind === 'otherApp') {
+      setIsAppNoticeVisible(true);
+    }
+    return kind === 'page';
+  }
 
   function reloadPage(): void {
     setStartUrl(location.url);
@@ -70,7 +78,7 @@ export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElem
           <browser.View
             ref={viewRef}
             url={upgradeToHttps(startUrl)}
-            shouldLoadUrl={url => isWebUrl(url) || BLANK_DOCUMENT_URLS.includes(url)}
+            shouldLoadUrl={shouldLoadUrl}
             onNavigate={newLocation => isWebUrl(newLocation.url) && setLocation(newLocation)}
             onProgress={setProgress}
             onError={() => setHasFailed(true)}
@@ -81,10 +89,25 @@ export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElem
             accessible
             role="progressbar"
             aria-label={t('progress')}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={Math.round(progress * 100)}
             style={[
               styles.progress,
               { width: `${progress * 100}%`, backgroundColor: colors.accent },
             ]}
+          />
+        )}
+        {isAppNoticeVisible && (
+          <Notice
+            icon="open-outline"
+            tone="accent"
+            message={t('otherApp')}
+            action={{
+              label: t('common:actions.dismiss'),
+              onPress: () => setIsAppNoticeVisible(false),
+            }}
+            style={styles.notice}
           />
         )}
       </View>
@@ -104,6 +127,7 @@ export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElem
 const styles = StyleSheet.create({
   page: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 },
   progress: { position: 'absolute', minWidth: 24, height: 3 },
+  notice: { position: 'absolute', left: 12, right: 12, bottom: 12 },
   toolbar: {
     paddingHorizontal: 10,
     paddingVertical: 4,

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -7,8 +6,9 @@ import { Touchable } from '../../components/Touchable';
 import { useAction } from '../../libs/hooks/useAction';
 import { useServices } from '../../libs/hooks/useAppStore';
 import { CARD_RADIUS, PILL_RADIUS, SCREEN_MARGIN, useColors } from '../../libs/theme';
-import { ignoreError } from '../../libs/utils/ignoreError';
 import type { CameraPreviewHandle } from '../../services/camera.service';
+import { useIsScreenActive } from './useIsScreenActive';
+import { useTemporaryPhoto } from './useTemporaryPhoto';
 
 interface ViewfinderProps {
   hasPermission: boolean;
@@ -24,28 +24,17 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
   const { t } = useTranslation('capture', { keyPrefix: 'camera' });
   const colors = useColors();
-  const { camera, photoStorage } = useServices();
-  const isFocused = useIsFocused();
+  const { camera } = useServices();
+  const isScreenActive = useIsScreenActive();
   const previewRef = useRef<CameraPreviewHandle>(null);
-  const isPhotoUsedRef = useRef(false);
-  const [photoUri, setPhotoUri] = useState<string | null>(null);
+  const { photoUri, setPhotoUri, releasePhoto } = useTemporaryPhoto();
 
   const takePhoto = useAction(async () => {
     setPhotoUri((await previewRef.current?.takePhoto()) ?? null);
   }, t('failed'));
 
-  // Deletes a photo that was retaken or abandoned.
-  useEffect(
-    () => () => {
-      if (photoUri !== null && !isPhotoUsedRef.current) {
-        photoStorage.deleteTemporaryPhoto(photoUri).catch(ignoreError);
-      }
-    },
-    [photoStorage, photoUri],
-  );
-
   function acceptPhoto(uri: string): void {
-    isPhotoUsedRef.current = true;
+    releasePhoto();
     onUsePhoto(uri);
   }
 
@@ -55,7 +44,7 @@ export function Viewfinder({
         {hasPermission && (
           <camera.Preview
             ref={previewRef}
-            isActive={isFocused && photoUri === null}
+            isActive={isScreenActive && photoUri === null}
             onUnavailable={onUnavailable}
           />
         )}

@@ -1,41 +1,34 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
-import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
-import { CooldownEndText } from '../../components/CooldownEndText';
-import { FieldError } from '../../components/FieldError';
-import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { MAX_NOTE_LENGTH } from '../../domain/hold/hold';
-import { isDecidedHold } from '../../domain/hold/holdStatus';
-import { useAppStore, useHold } from '../../libs/hooks/useAppStore';
+import { useAppStore } from '../../libs/hooks/useAppStore';
+import { SheetListenerContext } from '../../libs/hooks/useSheetVisibility';
+import { SCREEN_MARGIN } from '../../libs/theme';
 import type { StackScreenProps } from '../../navigation/routes';
 import { createDraftEditor } from '../../store/capture/draftEditor';
 import { CategoryChips } from './CategoryChips';
 import { CloseGuard } from './CloseGuard';
+import { DeferredDraftNotice } from './DeferredDraftNotice';
 import { DuplicateNotice } from './DuplicateNotice';
 import { ItemCard } from './ItemCard';
+import { LinkField } from './LinkField';
 import { OptionRows } from './OptionRows';
-import { PhotoSheet } from './PhotoSheet';
+import { PendingShareNotice } from './PendingShareNotice';
 import { PriceSection } from './PriceSection';
+import { SaveFooter } from './SaveFooter';
+import { TitleField } from './TitleField';
+import { DraftEditorContext, useDraftEditor } from './useDraftEditor';
+import { useFieldFocus } from './useFieldFocus';
 import { useSaveDraft } from './useSaveDraft';
+import { useScrollIntoView } from './useScrollIntoView';
 
 /** Creates a hold or edits one, depending on the draft's mode. */
 export function CaptureScreen({ route }: StackScreenProps<'Capture'>): ReactElement {
-  const { t } = useTranslation(['capture', 'common']);
   const store = useAppStore();
   const { initialDraft, photoUri } = route.params;
   const [editor] = useState(() => createDraftEditor(store, initialDraft));
-  const draft = useStore(editor.state, state => state.draft);
-  const editedHold = useHold(draft.mode === 'edit' ? draft.id : null);
-  const titleRef = useRef<TextInput>(null);
-  const priceRef = useRef<TextInput>(null);
-  const linkRef = useRef<TextInput>(null);
-  const inputRefs = { titleRef, priceRef, linkRef };
-  const { errors, saveDraft } = useSaveDraft(editor, inputRefs);
-  const [isPhotoSheetVisible, setIsPhotoSheetVisible] = useState(false);
-  const openPhotoSheet = (): void => setIsPhotoSheetVisible(true);
 
   useEffect(() => {
     editor.loadAttachments();
@@ -47,46 +40,63 @@ export function CaptureScreen({ route }: StackScreenProps<'Capture'>): ReactElem
   }, [editor, photoUri]);
 
   return (
-    <Screen>
-      <ScreenHeader dismissal="close" title={t(`screenTitle.${draft.mode}`)} />
-      <ScreenBody contentContainerStyle={styles.body}>
-        <ItemCard editor={editor} errors={errors} onPressPhoto={openPhotoSheet} {...inputRefs} />
-        <DuplicateNotice draftId={draft.id} urlText={draft.urlText} />
-        <PriceSection editor={editor} error={errors.price} {...inputRefs} />
-        <CategoryChips
-          selectedCategory={draft.category}
-          onChange={category => editor.changeValues({ category })}
-        />
-        <OptionRows editor={editor} editedHold={editedHold} onPressPhoto={openPhotoSheet} />
-      </ScreenBody>
-      <ScreenFooter>
-        {errors.note && (
-          <FieldError
-            isCentered
-            message={t('note.tooLong', { length: draft.note.trim().length, max: MAX_NOTE_LENGTH })}
+    <DraftEditorContext value={editor}>
+      <CaptureForm wasDeferred={initialDraft.isDeferred} />
+    </DraftEditorContext>
+  );
+}
+
+function CaptureForm({ wasDeferred }: { wasDeferred: boolean }): ReactElement {
+  const { t } = useTranslation('capture');
+  const { editor, draft } = useDraftEditor();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isPriceFocused, setIsPriceFocused] = useState(false);
+  const { autoFocusedField, titleRef, linkRef, priceRef, noteRef } = useFieldFocus(isSheetVisible);
+  const { errors, saveDraft } = useSaveDraft({ titleRef, linkRef, priceRef, noteRef });
+  const { scrollViewRef, onViewportLayout, onSectionLayout } = useScrollIntoView(isPriceFocused);
+
+  return (
+    <SheetListenerContext value={setIsSheetVisible}>
+      <Screen>
+        <ScreenHeader dismissal="close" title={t(`screenTitle.${draft.mode}`)} />
+        <ScrollView
+          ref={scrollViewRef}
+          onLayout={onViewportLayout}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {wasDeferred && <DeferredDraftNotice />}
+          <PendingShareNotice />
+          <ItemCard onRename={() => titleRef.current?.focus()}>
+            <TitleField
+              inputRef={titleRef}
+              error={errors.title}
+              autoFocus={autoFocusedField === 'title'}
+              onSubmitEditing={() => priceRef.current?.focus()}
+            />
+            <LinkField inputRef={linkRef} error={errors.url} />
+          </ItemCard>
+          <DuplicateNotice draftId={draft.id} urlText={draft.urlText} />
+          <PriceSection
+            inputRef={priceRef}
+            error={errors.price}
+            autoFocus={autoFocusedField === 'price'}
+            onFocusChange={setIsPriceFocused}
+            onLayout={onSectionLayout}
           />
-        )}
-        {editedHold !== null && isDecidedHold(editedHold) && (
-          <FieldError isCentered message={t('noLongerEditable')} />
-        )}
-        {(editedHold === null || editedHold.status === 'waiting') && (
-          <CooldownEndText
-            cooldownHours={draft.cooldownHours}
-            startMs={editedHold?.cooldownStartedAt}
+          <CategoryChips
+            selectedCategory={draft.category}
+            onChange={category => editor.changeValues({ category })}
           />
-        )}
-        <Button label={t('common:actions.save')} onPress={saveDraft} />
-      </ScreenFooter>
-      <PhotoSheet
-        editor={editor}
-        isVisible={isPhotoSheetVisible}
-        onClose={() => setIsPhotoSheetVisible(false)}
-      />
-      <CloseGuard editor={editor} />
-    </Screen>
+          <OptionRows noteRef={noteRef} />
+        </ScrollView>
+        <SaveFooter onSave={saveDraft} />
+        <CloseGuard />
+      </Screen>
+    </SheetListenerContext>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { paddingTop: 4, gap: 12 },
+  body: { padding: SCREEN_MARGIN, paddingTop: 4, gap: 12 },
 });

@@ -1,20 +1,20 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { ConfirmSheet, type SheetChoice } from '../../components/ConfirmSheet';
 import { hasUnsavedChanges } from '../../domain/draft/changeDraft';
 import { useAction } from '../../libs/hooks/useAction';
 import { useAppStore } from '../../libs/hooks/useAppStore';
-import type { DraftEditor } from '../../store/capture/draftEditor';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
+import { useDraftEditor } from './useDraftEditor';
 
-/** Keeps Capture open until its draft is saved, kept or discarded, and then leaves it. */
-export function CloseGuard({ editor }: { editor: DraftEditor }): ReactElement {
-  const { t } = useTranslation('capture');
+/** Keeps Capture open until its draft is saved, deferred or discarded, and then leaves it. */
+export function CloseGuard(): ReactElement {
+  const { t } = useTranslation('capture', { keyPrefix: 'close' });
   const navigation = useNavigation();
   const { getData, services } = useAppStore();
-  const { draft, lifecycle } = useStore(editor.state);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { editor, draft, lifecycle } = useDraftEditor();
+  const { openSheet, sheetProps } = useSheetVisibility();
   const deferDraft = useAction(editor.deferDraft);
   const discardDraft = useAction(editor.discardDraft);
   const isFinished = lifecycle === 'saved' || lifecycle === 'closed';
@@ -22,7 +22,7 @@ export function CloseGuard({ editor }: { editor: DraftEditor }): ReactElement {
 
   usePreventRemove(!isFinished, () => {
     if (hasUnsavedChanges(draft, getData(), services.appInfo.locale)) {
-      setIsConfirming(true);
+      openSheet();
     } else {
       discardDraft();
     }
@@ -30,35 +30,28 @@ export function CloseGuard({ editor }: { editor: DraftEditor }): ReactElement {
 
   useEffect(() => {
     if (isFinished) {
-      navigation.goBack();
+      // With `target`, this screen is removed even when another one has opened above it.
+      navigation.dispatch(state => ({ ...StackActions.pop(), target: state.key }));
     }
     if (hasCreatedHold) {
       navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     }
   }, [navigation, isFinished, hasCreatedHold]);
 
-  const keepChoice: SheetChoice = {
-    label: t('close.keep'),
-    variant: 'primary',
-    onChoose: deferDraft,
-  };
-  const discardChoice: SheetChoice = {
-    label: t('close.discard'),
-    variant: 'danger',
-    onChoose: discardDraft,
-  };
+  const choices: SheetChoice[] =
+    draft.mode === 'create'
+      ? [
+          { label: t('keep'), variant: 'primary', onChoose: deferDraft },
+          { label: t('discard'), variant: 'dangerText', onChoose: discardDraft },
+        ]
+      : [{ label: t('discard'), variant: 'danger', onChoose: discardDraft }];
   return (
     <ConfirmSheet
-      isVisible={isConfirming}
-      title={t(`close.${draft.mode}.title`)}
-      message={t(`close.${draft.mode}.message`)}
-      choices={
-        draft.mode === 'create'
-          ? [keepChoice, { ...discardChoice, variant: 'dangerText' }]
-          : [discardChoice]
-      }
-      cancelLabel={t('close.cancel')}
-      onClose={() => setIsConfirming(false)}
+      title={t(`${draft.mode}.title`)}
+      message={t(`${draft.mode}.message`)}
+      choices={choices}
+      cancelLabel={t('cancel')}
+      {...sheetProps}
     />
   );
 }

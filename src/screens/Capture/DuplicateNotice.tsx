@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { findHoldWithLink } from '../../domain/link/findHoldWithLink';
 import { parseLink } from '../../domain/link/parseLink';
-import { removeById } from '../../domain/records';
+import { findById, removeById } from '../../domain/records';
 import { useAppData } from '../../libs/hooks/useAppStore';
 import { useFormatter } from '../../libs/hooks/useFormatter';
 
@@ -20,7 +20,8 @@ export function DuplicateNotice({ draftId, urlText }: DuplicateNoticeProps): Rea
   const holds = useAppData(data => data.holds);
   const duplicate = useMemo(() => {
     const url = parseLink(urlText);
-    return url === null ? null : findHoldWithLink(removeById(holds, draftId), url);
+    const isNewLink = url !== null && url !== findById(holds, draftId)?.url;
+    return isNewLink ? findHoldWithLink(removeById(holds, draftId), url) : null;
   }, [holds, draftId, urlText]);
   if (duplicate === null) {
     return null;

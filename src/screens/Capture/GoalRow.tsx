@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -14,23 +14,24 @@ import { canAddGoal } from '../../domain/tier/tierRules';
 import { formatGoalName } from '../../libs/format/formatNames';
 import { useAppData, useAppStore } from '../../libs/hooks/useAppStore';
 import { useFormatter } from '../../libs/hooks/useFormatter';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 
 interface GoalRowProps {
+  goals: Goal[];
   selectedGoal: Goal | null;
   onChange: (goalId: string | null) => void;
 }
 
-export function GoalRow({ selectedGoal, onChange }: GoalRowProps): ReactElement {
+export function GoalRow({ goals, selectedGoal, onChange }: GoalRowProps): ReactElement {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
   const { formatPercent } = useFormatter();
-  const goals = useAppData(data => data.goals.filter(goal => !goal.archived));
   const canCreateGoal = useAppData(canAddGoal);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { openSheet, sheetProps } = useSheetVisibility();
   useGoalCreationListener(onChange);
 
   function selectGoal(goalId: string | null): void {
-    setIsSheetVisible(false);
+    sheetProps.onClose();
     onChange(goalId);
   }
 
@@ -40,13 +41,9 @@ export function GoalRow({ selectedGoal, onChange }: GoalRowProps): ReactElement 
         icon="flag-outline"
         label={t('goal.label')}
         value={selectedGoal === null ? t('goal.none') : formatGoalName(selectedGoal)}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
-      <Sheet
-        title={t('goal.label')}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      >
+      <Sheet title={t('goal.label')} {...sheetProps}>
         <AppText color="textMuted">{t('goal.explanation')}</AppText>
         <RowGroup>
           {goals.map(goal => (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,31 +7,36 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { MAX_NOTE_LENGTH } from '../../domain/hold/hold';
+import { collapseWhitespace } from '../../domain/text/collapseWhitespace';
 import { truncateText } from '../../domain/text/truncateText';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
+import type { Focusable } from './useFieldFocus';
 
-const MAX_PREVIEW_LENGTH = 120;
+const MAX_PREVIEW_LENGTH = 60;
 
 interface NoteRowProps {
+  /** Focusing the row opens the sheet with its input. */
+  ref: Ref<Focusable>;
   note: string;
   onChange: (note: string) => void;
 }
 
-export function NoteRow({ note, onChange }: NoteRowProps): ReactElement {
+export function NoteRow({ ref, note, onChange }: NoteRowProps): ReactElement {
   const { t } = useTranslation(['capture', 'common']);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const closeSheet = (): void => setIsSheetVisible(false);
-  const trimmedNote = note.trim();
-  const lengths = { length: trimmedNote.length, max: MAX_NOTE_LENGTH };
+  const { openSheet, sheetProps } = useSheetVisibility();
+  useImperativeHandle(ref, () => ({ focus: openSheet }));
+  const preview = truncateText(collapseWhitespace(note), MAX_PREVIEW_LENGTH);
+  const lengths = { length: note.trim().length, max: MAX_NOTE_LENGTH };
   return (
     <>
       <ListRow
         icon="document-text-outline"
         label={t('note.label')}
-        value={t(trimmedNote === '' ? 'add' : 'change')}
-        description={trimmedNote === '' ? undefined : truncateText(trimmedNote, MAX_PREVIEW_LENGTH)}
-        onPress={() => setIsSheetVisible(true)}
+        value={t(preview === '' ? 'add' : 'change')}
+        description={preview || undefined}
+        onPress={openSheet}
       />
-      <Sheet title={t('note.label')} isVisible={isSheetVisible} onClose={closeSheet}>
+      <Sheet title={t('note.label')} {...sheetProps}>
         <TextField
           label={t('note.field')}
           placeholder={t('note.placeholder')}
@@ -44,7 +49,7 @@ export function NoteRow({ note, onChange }: NoteRowProps): ReactElement {
         <AppText variant="footnote" color="textMuted" isTabular style={styles.length}>
           {t('note.length', lengths)}
         </AppText>
-        <Button label={t('common:actions.done')} onPress={closeSheet} />
+        <Button label={t('common:actions.done')} onPress={sheetProps.onClose} />
       </Sheet>
     </>
   );

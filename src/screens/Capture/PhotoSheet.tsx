@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { ConfirmSheet, type SheetChoice } from '../../components/ConfirmSheet';
 import type { SheetVisibilityProps } from '../../components/Sheet';
 import { useAction } from '../../libs/hooks/useAction';
 import { useServices } from '../../libs/hooks/useAppStore';
-import type { DraftEditor } from '../../store/capture/draftEditor';
+import { useDraftEditor } from './useDraftEditor';
 
-interface PhotoSheetProps extends SheetVisibilityProps {
-  editor: DraftEditor;
-}
-
-export function PhotoSheet({ editor, ...sheetProps }: PhotoSheetProps): ReactElement {
+export function PhotoSheet(sheetProps: SheetVisibilityProps): ReactElement {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
   const { photoLibrary } = useServices();
-  const hasPhoto = useStore(editor.state, state => state.draft.imagePath !== null);
+  const { editor, draft } = useDraftEditor();
 
   const pickPhoto = useAction(async () => {
     const uri = await photoLibrary.pickPhoto();
@@ -29,7 +24,7 @@ export function PhotoSheet({ editor, ...sheetProps }: PhotoSheetProps): ReactEle
     { label: t('photo.take'), variant: 'primary', onChoose: () => navigation.navigate('Camera') },
     { label: t('photo.library'), variant: 'secondary', onChoose: pickPhoto },
   ];
-  if (hasPhoto) {
+  if (draft.imagePath !== null) {
     choices.push({
       label: t('photo.remove'),
       variant: 'dangerText',

@@ -1,56 +1,38 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { StyleSheet, View, type LayoutChangeEvent, type TextInput } from 'react-native';
 import { AmountInput } from '../../components/AmountInput';
 import { Chip } from '../../components/Chip';
 import { CurrencySheet } from '../../components/CurrencySheet';
 import { FieldError } from '../../components/FieldError';
-import type { PriceInputError } from '../../domain/money/parsePriceInput';
+import type { DraftErrors } from '../../domain/draft/validateDraft';
 import { useFormatter } from '../../libs/hooks/useFormatter';
-import type { DraftEditor } from '../../store/capture/draftEditor';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 import { AutofillStatus } from './AutofillStatus';
-import type { InputRefs } from './inputRefs';
+import { useDraftEditor } from './useDraftEditor';
 
-interface PriceSectionProps extends InputRefs {
-  editor: DraftEditor;
-  error?: PriceInputError;
+interface PriceSectionProps {
+  inputRef: Ref<TextInput>;
+  error: DraftErrors['price'];
+  autoFocus: boolean;
+  onFocusChange: (isFocused: boolean) => void;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function PriceSection({
-  editor,
-  error,
-  titleRef,
-  priceRef,
-}: PriceSectionProps): ReactElement {
+export function PriceSection({ error, onLayout, ...inputProps }: PriceSectionProps): ReactElement {
   const { t } = useTranslation('capture');
   const { formatAmountError } = useFormatter();
-  const { draft, pageStatus } = useStore(editor.state);
-  const { title, urlText, priceText, currency } = draft;
-  const [isOnlyPriceMissing] = useState(title !== '' && urlText === '' && priceText === '');
-  const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
-
-  const focusMissingPrice = useEffectEvent(() => {
-    const isTypingTitle = draft.touchedFields.includes('title') && titleRef.current?.isFocused();
-    if (priceText === '' && !isTypingTitle) {
-      priceRef.current?.focus();
-    }
-  });
-  useEffect(() => {
-    if (pageStatus !== 'idle' && pageStatus !== 'loading') {
-      focusMissingPrice();
-    }
-  }, [pageStatus]);
-
+  const { editor, draft, pageStatus } = useDraftEditor();
+  const { openSheet, sheetProps } = useSheetVisibility();
+  const { priceText, currency } = draft;
   return (
-    <View style={styles.section}>
+    <View onLayout={onLayout} style={styles.section}>
       <AmountInput
-        inputRef={priceRef}
         label={t('price.label')}
         text={priceText}
         currency={currency}
-        autoFocus={isOnlyPriceMissing}
         onChangeText={text => editor.changeValues({ priceText: text })}
+        {...inputProps}
       />
       {error && <FieldError isCentered message={formatAmountError(error, currency)} />}
       <View style={styles.pills}>
@@ -58,15 +40,14 @@ export function PriceSection({
           label={currency}
           accessibilityLabel={t('price.currency', { currency })}
           trailingIcon="chevron-down"
-          onPress={() => setIsCurrencySheetVisible(true)}
+          onPress={openSheet}
         />
         <AutofillStatus draft={draft} pageStatus={pageStatus} />
       </View>
       <CurrencySheet
-        isVisible={isCurrencySheetVisible}
         selectedCurrency={currency}
         onSelect={code => editor.changeValues({ currency: code })}
-        onClose={() => setIsCurrencySheetVisible(false)}
+        {...sheetProps}
       />
     </View>
   );
@@ -80,5 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 8,
+    rowGap: 4,
   },
 });

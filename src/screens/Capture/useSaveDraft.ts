@@ -1,11 +1,17 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { validateDraft, type DraftErrors } from '../../domain/draft/validateDraft';
 import { useAction } from '../../libs/hooks/useAction';
 import { useFormatter } from '../../libs/hooks/useFormatter';
 import { usePaywall } from '../../libs/hooks/usePaywall';
-import type { DraftEditor } from '../../store/capture/draftEditor';
-import type { InputRefs } from './inputRefs';
+import { useDraftEditor } from './useDraftEditor';
+import type { FieldRefs } from './useFieldFocus';
+
+const REF_NAMES_IN_FORM_ORDER = [
+  ['title', 'titleRef'],
+  ['url', 'linkRef'],
+  ['price', 'priceRef'],
+  ['note', 'noteRef'],
+] as const;
 
 interface SaveDraft {
   /** Empty until the first attempt to save. From then on they follow each keystroke. */
@@ -13,19 +19,17 @@ interface SaveDraft {
   saveDraft: () => void;
 }
 
-export function useSaveDraft(editor: DraftEditor, inputRefs: InputRefs): SaveDraft {
+export function useSaveDraft(fieldRefs: FieldRefs): SaveDraft {
+  const { editor, draft } = useDraftEditor();
   const { locale } = useFormatter();
   const openPaywall = usePaywall();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const validation = validateDraft(
-    useStore(editor.state, state => state.draft),
-    locale,
-  );
+  const validation = validateDraft(draft, locale);
 
   const submitDraft = useAction(async (onHoldLimit?: () => void) => {
     setHasSubmitted(true);
     if (!validation.ok) {
-      focusFirstInvalidInput(validation.error, inputRefs);
+      focusFirstInvalidField(validation.error, fieldRefs);
       return;
     }
     const change = await editor.saveHold(validation.value);
@@ -40,15 +44,9 @@ export function useSaveDraft(editor: DraftEditor, inputRefs: InputRefs): SaveDra
   };
 }
 
-function focusFirstInvalidInput(
-  errors: DraftErrors,
-  { titleRef, linkRef, priceRef }: InputRefs,
-): void {
-  if (errors.title) {
-    titleRef.current?.focus();
-  } else if (errors.url) {
-    linkRef.current?.focus();
-  } else if (errors.price) {
-    priceRef.current?.focus();
+function focusFirstInvalidField(errors: DraftErrors, fieldRefs: FieldRefs): void {
+  const [, refName] = REF_NAMES_IN_FORM_ORDER.find(([field]) => field in errors) ?? [];
+  if (refName !== undefined) {
+    fieldRefs[refName].current?.focus();
   }
 }

@@ -1,58 +1,47 @@
-import { applyExtractedProduct, clearAutofilledValues } from '../../domain/draft/autofill';
+import { applyExtractedProduct, getUnreadLink, resetAutofill } from '../../domain/draft/autofill';
 import { parseLink } from '../../domain/link/parseLink';
 import { extractProduct } from '../../domain/productPage/extractProduct';
 import { findById } from '../../domain/records';
-import { createSuccess } from '../../domain/result';
+import { createFailure, createSuccess } from '../../domain/result';
 import { parseSharePayload } from '../../domain/share/parseSharePayload';
 import { fetchProduct, type ProductResult } from '../fetchProduct';
 import type { StoreContext } from '../storeContext';
 import { addPagePhoto } from './draftPhotos';
 import type { DraftState } from './draftState';
 
-/** Returns a function that fills the draft from its link, unless that page is already in use. */
-export function createLinkAutofill(
-  context: StoreContext,
-  draftState: DraftState,
-): () => Promise<void> {
-  const { locale } = context.services.appInfo;
-  const getLink = (): string | null => parseLink(draftState.getDraft().urlText);
-  let loadingUrl: string | null = null;
+/** Fills the draft from its link, unless that page is being read or has already filled it. */
+export async function fillFromLink(context: StoreContext, draftState: DraftState): Promise<void> {
+  const { settings } = context.getData();
+  const { draft: initialDraft, pageStatus, lifecycle } = draftState.getState();
+  const url = getUnreadLink(initialDraft, settings);
+  if (url === null || pageStatus === 'loading' || lifecycle === 'closed') {
+    return;
+  }
+  draftState.changeDraft(draft => resetAutofill(draft, draft.autofillUrl, settings));
+  draftState.setState({ pageStatus: 'loading' });
+  const product = await readProduct(context, initialDraft.id, url).catch(() =>
+    createFailure('unreadable' as const),
+  );
 
-  return async () => {
-    const url = getLink();
-    const { autofillUrl } = draftState.getDraft();
-    const isEnabled = context.getData().settings.linkAutofillEnabled;
-    if (!isEnabled || url === null || url === autofillUrl || url === loadingUrl) {
-      return;
-    }
-    if (autofillUrl !== null) {
-      draftState.changeDraft(clearAutofilledValues);
-    }
-    loadingUrl = url;
-    draftState.setState({ pageStatus: 'loading' });
-    const product = await readProduct(context, draftState.getDraft().id, url);
-    if (loadingUrl !== url) {
-      return;
-    }
-    loadingUrl = null;
-    if (getLink() !== url) {
-      draftState.setState({ pageStatus: 'idle' });
-      return;
-    }
-    if (!product.ok) {
-      draftState.setState({ pageStatus: product.error });
-      return;
-    }
-    draftState.changeDraft(draft => ({
-      ...applyExtractedProduct(draft, product.value, locale),
-      autofillUrl: url,
-    }));
-    draftState.setState({ pageStatus: 'loaded' });
-    const { imageUrl } = product.value;
-    if (imageUrl !== null) {
-      await addPagePhoto(context, draftState, { pageUrl: url, imageUrl });
-    }
-  };
+  // A Save that is under way can be refused, and the form then needs the result.
+  const isClosed = (await draftState.waitUntilSettled()) === 'closed';
+  const { urlText, autofillUrl } = draftState.getDraft();
+  if (isClosed || parseLink(urlText) !== url || autofillUrl === url) {
+    return;
+  }
+  if (!product.ok) {
+    draftState.setState({ pageStatus: product.error });
+    return;
+  }
+  draftState.changeDraft(draft => ({
+    ...applyExtractedProduct(draft, product.value, context.services.appInfo.locale),
+    autofillUrl: url,
+  }));
+  draftState.setState({ pageStatus: 'loaded' });
+  const { imageUrl } = product.value;
+  if (imageUrl !== null) {
+    await addPagePhoto(context, draftState, { pageUrl: url, imageUrl });
+  }
 }
 
 /** Safari passes the loaded page with a share, which makes a request unnecessary. */
@@ -62,7 +51,7 @@ async function readProduct(
   url: string,
 ): Promise<ProductResult> {
   const payload = findById(state.getState().sharePayloads, draftId);
-  const isSharedLink = payload !== null && parseLink(parseSharePayload(payload).url ?? '') === url;
+  const isSharedLink = payload !== null && parseSharePayload(payload).url === url;
   const html = isSharedLink
     ? await services.shareReceiver.readPageHtml(draftId).catch(() => null)
     : null;

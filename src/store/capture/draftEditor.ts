@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { DataChange } from '../../domain/appData';
-import { applyPastedText } from '../../domain/draft/autofill';
-import { applyUserValues, isFieldTouched } from '../../domain/draft/changeDraft';
+import { applyPastedText, type TextChange } from '../../domain/draft/autofill';
+import { applyUserValues, includeLatePhoto, isFieldTouched } from '../../domain/draft/changeDraft';
 import type { DraftValues, HoldDraft } from '../../domain/draft/holdDraft';
 import { deleteDraft, storeDraft } from '../../domain/draft/storedDrafts';
 import type { HoldInput } from '../../domain/hold/hold';
@@ -9,7 +9,7 @@ import { findById } from '../../domain/records';
 import { isPaste } from '../../domain/text/isPaste';
 import { ignoreError } from '../../libs/utils/ignoreError';
 import type { AppStore } from '../appStore';
-import { createLinkAutofill } from './draftAutofill';
+import { fillFromLink } from './draftAutofill';
 import { addLocalPhoto } from './draftPhotos';
 import { createDraftState, type DraftSnapshot } from './draftState';
 
@@ -20,7 +20,7 @@ export interface DraftEditor {
   loadAttachments(): Promise<void>;
   changeValues(values: Partial<DraftValues>): void;
   /** Pasted text that contains a link fills the form as a share of that text would. */
-  changeText(field: 'title' | 'urlText', text: string): void;
+  changeText(field: TextChange['field'], text: string): void;
   fillFromLink(): Promise<void>;
   /** `temporaryUri` is a file from the camera or the library. It is deleted afterwards. */
   addPhoto(temporaryUri: string): Promise<void>;
@@ -30,37 +30,53 @@ export interface DraftEditor {
 }
 
 export function createDraftEditor(store: AppStore, initialDraft: HoldDraft): DraftEditor {
-  const { actions, services } = store;
+  const { actions, services, getData } = store;
   const { id, mode } = initialDraft;
   const draftState = createDraftState(store, initialDraft);
-  const fillFromLink = createLinkAutofill(store, draftState);
+  const { getDraft, changeDraft, closeDraft } = draftState;
   // A payload that stays queued does no harm: its id prevents a second hold.
   const removeSharePayload = (): Promise<void> => actions.removeSharePayload(id).catch(ignoreError);
 
+  async function createHold(input: HoldInput): Promise<DataChange> {
+    const change = await actions.createHold(id, input);
+    if (change.ok) {
+      await removeSharePayload();
+    }
+    return change;
+  }
+
+  function editHold(input: HoldInput): Promise<DataChange> {
+    const { imagePath } = includeLatePhoto(getDraft(), getData());
+    return actions.editHold(id, { ...input, imagePath });
+  }
+
   return {
     state: draftState,
-    fillFromLink,
+    fillFromLink: () => fillFromLink(store, draftState),
 
     async loadAttachments() {
       const imageUri = findById(store.state.getState().sharePayloads, id)?.imageUri;
-      if (imageUri !== undefined && !isFieldTouched(draftState.getDraft(), 'imagePath')) {
+      if (imageUri !== undefined && !isFieldTouched(getDraft(), 'imagePath')) {
         await addLocalPhoto(store, draftState, imageUri);
       }
-      await fillFromLink();
+      await fillFromLink(store, draftState);
     },
 
     changeValues(values) {
-      draftState.changeDraft(draft => applyUserValues(draft, values));
+      changeDraft(draft => applyUserValues(draft, values));
     },
 
     changeText(field, text) {
-      if (isPaste(draftState.getDraft()[field], text)) {
-        draftState.changeDraft(draft =>
-          applyPastedText(draft, field, text, services.appInfo.locale),
-        );
-        fillFromLink();
-      } else {
-        draftState.changeDraft(draft => applyUserValues(draft, { [field]: text }));
+      const previousDraft = getDraft();
+      if (!isPaste(previousDraft[field], text)) {
+        changeDraft(draft => applyUserValues(draft, { [field]: text }));
+        return;
+      }
+      changeDraft(draft =>
+        applyPastedText(draft, { field, text }, getData().settings, services.appInfo.locale),
+      );
+      if (getDraft().urlText !== previousDraft.urlText) {
+        fillFromLink(store, draftState);
       }
     },
 
@@ -69,22 +85,23 @@ export function createDraftEditor(store: AppStore, initialDraft: HoldDraft): Dra
       await services.photoStorage.deleteTemporaryPhoto(temporaryUri).catch(ignoreError);
     },
 
-    saveHold: input =>
-      draftState.closeDraft('saved', async () => {
-        const change = await (mode === 'create' ? actions.createHold : actions.editHold)(id, input);
-        if (change.ok) {
-          await removeSharePayload();
-        }
-        return change;
-      }),
+    async saveHold(input) {
+      const writeHold = mode === 'create' ? createHold : editHold;
+      const change = await closeDraft('saved', () => writeHold(input));
+      // Pressing Save does not blur the link field, so a typed link can still be unread.
+      if (change.ok && input.imagePath === null && draftState.getState().pageStatus === 'idle') {
+        fillFromLink(store, draftState);
+      }
+      return change;
+    },
 
     deferDraft: () =>
-      draftState.closeDraft('closed', () =>
-        store.updateData(data => storeDraft(data, { ...draftState.getDraft(), isDeferred: true })),
+      closeDraft('closed', () =>
+        store.updateData(data => storeDraft(data, { ...getDraft(), isDeferred: true })),
       ),
 
     discardDraft: () =>
-      draftState.closeDraft('closed', async () => {
+      closeDraft('closed', async () => {
         const change = await store.updateData(data => deleteDraft(data, id));
         await removeSharePayload();
         return change;

@@ -3,13 +3,14 @@ export const capture = {
   title: {
     label: 'Title',
     placeholder: 'What do you want?',
+    rename: 'Rename',
     empty: 'Give it a name.',
     tooLong: 'That’s {{length}} characters. Keep it to {{max}}.',
   },
   link: {
     label: 'Link',
-    placeholder: 'Paste a link (optional)',
-    invalid: 'That isn’t a web link. It should look like https://shop.com/item.',
+    placeholder: 'Paste a link',
+    invalid: 'That isn’t a web link. It should look like shop.com/item.',
     tooLong: 'That link is longer than {{max}} characters.',
   },
   price: { label: 'Price', currency: 'Currency: {{currency}}' },
@@ -26,6 +27,9 @@ export const capture = {
     skipped: 'You skipped this on {{date}}.',
     open: 'Open it',
   },
+  deferredDraft: { message: 'This is the draft you kept.', startNew: 'Start new' },
+  pendingShares_one: 'Another item you shared opens after this one.',
+  pendingShares_other: '{{count}} more items you shared open after this one.',
   category: 'Category',
   goal: {
     label: 'Counts toward',
@@ -63,7 +67,7 @@ export const capture = {
     discard: 'Discard',
     cancel: 'Keep editing',
   },
-  noLongerEditable: 'This item was decided in the meantime, so it can’t be edited.',
+  noLongerEditable: 'This item was decided or deleted in the meantime, so it can’t be edited.',
   camera: {
     title: 'Photo',
     shutter: 'Take photo',
