@@ -1,33 +1,27 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
-import type { DevControls } from '../devControls';
 import { CURRENCIES_BY_LOCALE } from '../preview/previewOptions';
 import { SCENARIOS } from '../scenarios/scenarios';
 import { DeviceControls } from './DeviceControls';
 import { SelectField } from './Fields';
 
-const POLL_INTERVAL_MS = 200;
 const phoneFrame = document.getElementById('phone') as HTMLIFrameElement;
 
 function restartApp(parameters: Record<string, string>): void {
   phoneFrame.src = `/app?${new URLSearchParams(parameters)}`;
 }
 
-/** The app replaces its controls each time its frame reloads. */
-function useDevControls(): DevControls | undefined {
-  const [controls, setControls] = useState<DevControls>();
-  useEffect(() => {
-    const timer = setInterval(
-      () => setControls(phoneFrame.contentWindow?.devControls),
-      POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, []);
-  return controls;
+/** Each time its frame loads, the app replaces its controls and posts a message. */
+function subscribeToControls(onChange: () => void): () => void {
+  window.addEventListener('message', onChange);
+  return () => window.removeEventListener('message', onChange);
 }
 
 function Panel(): ReactElement {
-  const controls = useDevControls();
+  const controls = useSyncExternalStore(
+    subscribeToControls,
+    () => phoneFrame.contentWindow?.devControls,
+  );
   const [options, setOptions] = useState({ locale: 'en-US', textScale: '1' });
 
   function changeOptions(changes: Partial<typeof options>): void {

@@ -25,6 +25,7 @@ async function startPreview(): Promise<void> {
   registerApp(services, createPhoneFrame(device, services));
   AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
   window.devControls = createDevControls(device, services);
+  window.parent.postMessage('devControlsReady');
 }
 
 startPreview();

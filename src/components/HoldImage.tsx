@@ -6,12 +6,10 @@ import { FIELD_RADIUS, useColors, type ColorName } from '../libs/theme';
 import { getCategoryIcon } from './categoryIcons';
 import { Icon } from './Icon';
 
-const BACKDROP_BLUR_RADIUS = 40;
-
 interface HoldImageProps {
   hold: Pick<Hold, 'imagePath' | 'category'>;
   iconSize: number;
-  /** Shows the whole photo over a blurred copy, for frames much wider than a product photo. */
+  /** Shows the whole photo, for frames that are not square. */
   isUncropped?: boolean;
   tileColor?: ColorName;
   style: StyleProp<ViewStyle>;
@@ -50,14 +48,7 @@ export function HoldImage({
         style,
       ]}
     >
-      {isUncropped && (
-        <Image
-          source={source}
-          blurRadius={BACKDROP_BLUR_RADIUS}
-          resizeMode="stretch"
-          style={styles.image}
-        />
-      )}
+      {isUncropped && <Image source={source} style={[styles.image, styles.backdrop]} />}
       <Image
         testID="hold-photo"
         accessibilityIgnoresInvertColors
@@ -88,6 +79,14 @@ export function HoldThumbnail({ size, style, ...imageProps }: HoldThumbnailProps
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   hairline: { borderWidth: StyleSheet.hairlineWidth },
-  image: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
+  image: { width: '100%', height: '100%' },
+  // The photo's corner, magnified, continues the plain background of a product photo.
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    transformOrigin: 'left top',
+    transform: [{ scale: 200 }],
+  },
   thumbnail: { borderRadius: FIELD_RADIUS },
 });

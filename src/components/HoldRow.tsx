@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Hold } from '../domain/hold/hold';
 import { useFormatter } from '../libs/hooks/useFormatter';
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { HoldThumbnail } from './HoldImage';
 import { Touchable } from './Touchable';
@@ -43,11 +44,13 @@ export function HoldRow({
   const navigation = useNavigation();
   const { formatAmount } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const openDetail = (): void => navigation.navigate('HoldDetail', { holdId: hold.id });
 
   const price = formatAmount(hold.price, hold.currency);
   const textWidth = width - MARGINS_AND_THUMBNAIL_WIDTH - (action ? ACTION_WIDTH : 0);
   const isPriceInline =
+    !isLargeText &&
     fontScale * (MIN_TITLE_WIDTH + price.length * PRICE_CHARACTER_WIDTH) <= textWidth;
   const priceText = (
     <AppText weight="semibold" isTabular color={PRICE_COLORS[hold.status]}>
@@ -55,13 +58,13 @@ export function HoldRow({
     </AppText>
   );
   return (
-    <View style={styles.row}>
+    <View style={!isLargeText && styles.row}>
       <Touchable
         aria-label={[hold.title, price, caption, footnote].filter(Boolean).join(', ')}
         onPress={openDetail}
-        style={[styles.row, styles.content]}
+        style={[styles.row, styles.content, !isLargeText && styles.fill]}
       >
-        <HoldThumbnail hold={hold} size={thumbnailSize} />
+        {!isLargeText && <HoldThumbnail hold={hold} size={thumbnailSize} />}
         <View style={styles.texts}>
           <AppText weight="semibold" numberOfLines={2}>
             {hold.title}
@@ -81,7 +84,7 @@ export function HoldRow({
         </View>
         {isPriceInline && !action && priceText}
       </Touchable>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
       {isPriceInline && action && <View aria-hidden>{priceText}</View>}
     </View>
   );
@@ -89,7 +92,9 @@ export function HoldRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  content: { flex: 1, paddingVertical: 7 },
+  fill: { flex: 1 },
+  content: { paddingVertical: 7 },
+  action: { alignItems: 'flex-start' },
   texts: { flex: 1, gap: 2 },
   captionLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   caption: { flexShrink: 1 },

@@ -17,7 +17,7 @@ export function PermissionNotice({ style }: { style?: StyleProp<ViewStyle> }): R
     <Notice
       icon="notifications-off-outline"
       message={t('reminders.message')}
-      action={{ label: t(`reminders.${permission}`), onPress: enableNotifications }}
+      action={{ label: t('reminders.enable'), onPress: enableNotifications }}
       style={style}
     />
   );

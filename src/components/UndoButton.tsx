@@ -13,6 +13,11 @@ export function UndoButton({ hold }: { hold: Hold }): ReactElement | null {
   const canUndo = useClockValue(nowMs => canUndoDecision(hold, nowMs));
   const undoDecision = useAction(useActions().undoDecision);
   return canUndo ? (
-    <Button label={t('actions.undo')} variant="text" onPress={() => undoDecision(hold.id)} />
+    <Button
+      label={t('actions.undo')}
+      variant="text"
+      icon="arrow-undo-outline"
+      onPress={() => undoDecision(hold.id)}
+    />
   ) : null;
 }

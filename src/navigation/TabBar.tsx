@@ -8,7 +8,7 @@ import { PlusBadge } from '../components/PlusBadge';
 import { Touchable } from '../components/Touchable';
 import { useTier } from '../libs/hooks/useAppStore';
 import { useOpenCapture } from '../libs/hooks/useOpenCapture';
-import { MIN_TOUCH_SIZE, PILL_RADIUS, useColors } from '../libs/theme';
+import { MIN_TOUCH_SIZE, NARROW_WINDOW_WIDTH, PILL_RADIUS, useColors } from '../libs/theme';
 import type { TabParamList } from './routes';
 
 const TAB_ICONS = {
@@ -17,7 +17,6 @@ const TAB_ICONS = {
   History: 'time',
   Analytics: 'stats-chart',
 } as const;
-const NARROW_WINDOW_WIDTH = 360;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();

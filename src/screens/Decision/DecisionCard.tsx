@@ -1,6 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { HoldImage } from '../../components/HoldImage';
@@ -11,13 +11,15 @@ import { useAppData } from '../../libs/hooks/useAppStore';
 import { useFormatter } from '../../libs/hooks/useFormatter';
 import { CARD_RADIUS, useColors } from '../../libs/theme';
 
+const MIN_IMAGE_HEIGHT = 120;
 /** Keeps white text above 4.5:1 even on a white photo. */
 const SCRIM_OPACITY = 0.66;
-const SCRIM_FADE_HEIGHT = 96;
+const SCRIM_FADE_HEIGHT = 80;
 const SCRIM_FADE_STOPS = [0, 0.06, 0.25, 0.56, 0.86, 1];
 
 export function DecisionCard({ hold }: { hold: Hold }): ReactElement {
   const { t } = useTranslation('decision');
+  const { accentSurface } = useColors();
   const { formatLowerPrice } = useFormatter();
   const workTime = getWorkTime(
     hold,
@@ -28,14 +30,22 @@ export function DecisionCard({ hold }: { hold: Hold }): ReactElement {
       t(workTime.unit === 'hours' ? 'workHours' : 'workMinutes', { count: workTime.count }),
     formatLowerPrice(hold),
   ].filter(caption => caption !== null);
+  const iconSize = useWindowDimensions().height * 0.13;
+  const hasPhoto = hold.imagePath !== null;
+  const textColor = hasPhoto ? 'white' : 'textPrimary';
   return (
-    <View style={styles.card}>
-      <HoldImage hold={hold} iconSize={112} style={styles.image} />
+    <View style={[styles.card, hasPhoto ? styles.photoCard : { backgroundColor: accentSurface }]}>
+      <HoldImage
+        hold={hold}
+        iconSize={iconSize}
+        isUncropped
+        style={hasPhoto ? styles.photo : styles.tile}
+      />
       <View style={styles.caption}>
-        <Scrim />
-        <TitleAndPrice hold={hold} color="white" maxTitleLineCount={2} />
+        {hasPhoto && <Scrim />}
+        <TitleAndPrice hold={hold} color={textColor} maxTitleLineCount={2} />
         {captions.map(caption => (
-          <AppText key={caption} variant="caption" color="white">
+          <AppText key={caption} variant="caption" color={textColor}>
             {caption}
           </AppText>
         ))}
@@ -73,12 +83,13 @@ function Scrim(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    paddingTop: 130,
     justifyContent: 'flex-end',
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
   },
-  image: { position: 'absolute', inset: 0, paddingBottom: 70, borderRadius: CARD_RADIUS },
+  photoCard: { paddingTop: MIN_IMAGE_HEIGHT },
+  tile: { flexGrow: 1, minHeight: MIN_IMAGE_HEIGHT },
+  photo: { position: 'absolute', inset: 0, paddingBottom: 56, borderRadius: CARD_RADIUS },
   caption: { paddingHorizontal: 18, paddingBottom: 16, gap: 2 },
   scrim: {
     position: 'absolute',
@@ -88,5 +99,5 @@ const styles = StyleSheet.create({
     right: 0,
     opacity: SCRIM_OPACITY,
   },
-  solidScrim: { flex: 1 },
+  solidScrim: { flex: 1, marginTop: -1 },
 });

@@ -8,6 +8,7 @@ import { useAppData, useHold } from '../../libs/hooks/useAppStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DecisionConfirmation } from './DecisionConfirmation';
 import { DecisionQuestion } from './DecisionQuestion';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 
 /** Asks about the current hold while it is ready, and confirms whatever it became afterwards. */
 export function DecisionScreen({ navigation, route }: StackScreenProps<'Decision'>): ReactElement {
@@ -56,6 +57,7 @@ export function DecisionScreen({ navigation, route }: StackScreenProps<'Decision
           onContinue={handleContinue}
         />
       )}
+      <DoubleTapBlocker key={`${holdId}:${hold?.status}`} />
     </Screen>
   );
 }

@@ -72,5 +72,5 @@ function CountingTotal({ fromMinor, toMinor, currency }: CountingTotalProps): Re
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center', gap: 8 },
+  headline: { alignItems: 'center', gap: 12 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,28 +10,32 @@ import { Touchable } from '../../components/Touchable';
 import type { Hold } from '../../domain/hold/hold';
 import { useFormatter } from '../../libs/hooks/useFormatter';
 import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
+import { NARROW_WINDOW_WIDTH } from '../../libs/theme';
+
+/** A longer price needs the width that the button takes, so the button moves under it. */
+const MAX_INLINE_PRICE_LENGTH = 10;
 
 export function ReadyCard({ hold }: { hold: Hold }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { formatAmount, formatLowerPrice } = useFormatter();
-  const isLargeText = useIsLargeText();
+  const price = formatAmount(hold.price, hold.currency);
+  const isStacked = useIsLargeText() || price.length > MAX_INLINE_PRICE_LENGTH;
+  const thumbnailSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 48 : 64;
   const lowerPrice = formatLowerPrice(hold);
   const params = { holdId: hold.id };
   return (
-    <Card color="accentSurface" style={[styles.card, !isLargeText && styles.row]}>
+    <Card color="accentSurface" style={[styles.card, !isStacked && styles.row]}>
       <Touchable
         onPress={() => navigation.navigate('HoldDetail', params)}
-        style={[styles.row, !isLargeText && styles.fill]}
+        style={[styles.row, !isStacked && styles.fill]}
       >
-        <HoldThumbnail hold={hold} size={64} tileColor="background" />
+        <HoldThumbnail hold={hold} size={thumbnailSize} tileColor="background" />
         <View style={styles.texts}>
           <AppText weight="semibold" numberOfLines={2}>
             {hold.title}
           </AppText>
-          <AppText isTabular numberOfLines={1} adjustsFontSizeToFit>
-            {formatAmount(hold.price, hold.currency)}
-          </AppText>
+          <AppText isTabular>{price}</AppText>
           {lowerPrice !== null && (
             <AppText variant="caption" color="textMuted">
               {lowerPrice}

@@ -29,7 +29,7 @@ export const common = {
   houseAd: 'Ads keep Wantwait free',
   priceNow: 'Now listed at {{price}}',
   goalCurrencyMismatch:
-    'This price is in {{holdCurrency}} and {{goal}} is in {{goalCurrency}}, so it doesn’t count toward that goal.',
+    'This price is in {{holdCurrency}} and “{{goal}}” is in {{goalCurrency}}, so it doesn’t count toward that goal.',
   categories: {
     clothes: 'Clothes',
     tech: 'Tech',

@@ -9,7 +9,7 @@ export const decision = {
   workMinutes_one: 'About {{count}} minute of work',
   workMinutes_other: 'About {{count}} minutes of work',
   workHours_one: 'About {{count}} hour of work',
-  workHours_other: 'About {{count}} hours of work',
+  workHours_other: 'About {{count, number}} hours of work',
   goalPreview: 'Skip it and <goal/> goes from {{before}} to <after/>',
   goalPreviewUnchanged: 'Skip it and the price counts toward <goal/>, now at <after/>',
   skipped: {
@@ -26,6 +26,6 @@ export const decision = {
   extended: {
     title: 'No rush',
     status: 'On hold for another {{duration}}',
-    message: 'We’ll ask you again {{deadline}}.',
+    message: 'Take your time. We’ll ask you again {{deadline}}.',
   },
 } as const;

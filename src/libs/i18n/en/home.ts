@@ -16,8 +16,7 @@ export const home = {
   },
   reminders: {
     message: 'Reminders are off, so we can’t tell you when a wait ends.',
-    undetermined: 'Turn on',
-    denied: 'Open settings',
+    enable: 'Turn on',
     failed: 'Couldn’t open that. You can turn on reminders in your phone’s settings.',
   },
   draft: {

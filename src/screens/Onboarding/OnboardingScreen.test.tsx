@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/support/renderApp';
+import { fillField, pressButton, pressControl } from '../../../test/support/userActions';
+
+function renderFirstRun({ appInfo = {}, device = {} } = {}) {
+  return renderApp({
+    storedEntries: {},
+    appInfo,
+    device: { notificationPermission: 'undetermined', ...device },
+  });
+}
+
+async function skipToCurrency() {
+  await pressButton('Skip');
+  await pressButton('Not now');
+}
+
+test('explains capture, wait and decide in three cards', async () => {
+  await renderFirstRun();
+  const titles = [];
+
+  for (let cardIndex = 0; cardIndex < 3; cardIndex += 1) {
+    titles.push(screen.getByRole('heading').props.children);
+    await pressButton('Next');
+  }
+
+  expect(titles).toEqual(['Tempted? Share it', 'Give it three days', 'Then decide']);
+});
+
+test('asks for the notification permission', async () => {
+  const { device } = await renderFirstRun();
+
+  await pressButton('Skip');
+  await pressButton('Turn on reminders');
+
+  expect(device.getState().notificationPermission).toBe('granted');
+});
+
+test('continues when the permission is denied', async () => {
+  await renderFirstRun({ device: { permissionAnswer: 'denied' } });
+
+  await pressButton('Skip');
+  await pressButton('Turn on reminders');
+
+  expect(screen.getByText('Your currency')).toBeVisible();
+});
+
+test('leaves the permission unrequested after "Not now"', async () => {
+  const { device } = await renderFirstRun();
+
+  await skipToCurrency();
+
+  expect(device.getState().notificationPermission).toBe('undetermined');
+});
+
+test.each([
+  ['EUR', 'Euro, EUR'],
+  [null, 'US Dollar, USD'],
+])('preselects a currency when the locale has %s', async (localeCurrency, expectedName) => {
+  await renderFirstRun({ appInfo: { localeCurrency } });
+
+  await skipToCurrency();
+
+  expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
+});
+
+test('counts Money Saved in a currency found by searching for its country', async () => {
+  await renderFirstRun();
+  await skipToCurrency();
+
+  await pressButton('US Dollar, USD');
+  await fillField('Search currencies', 'japan');
+  await pressControl('radio', /JPY/);
+  await pressButton('Get started');
+
+  expect(screen.getByLabelText('Money Saved: ¥0')).toBeVisible();
+});
+
+test('opens on Home after a restart', async () => {
+  const { restart } = await renderFirstRun();
+  await skipToCurrency();
+  await pressButton('Get started');
+
+  await restart();
+
+  expect(screen.getByText('Nothing on hold.')).toBeVisible();
+});
