@@ -22,16 +22,14 @@ export function BrowserView({
       source={{ uri: url }}
       incognito
       thirdPartyCookiesEnabled={false}
+      // iOS only. On Android, PermissionDenyingWebViewManager.kt denies the request.
       mediaCapturePermissionGrantType="deny"
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
       originWhitelist={ORIGIN_WHITELIST}
       // On Android a second window has no navigation filter and hands its URL to another app.
       setSupportMultipleWindows={false}
-      onShouldStartLoadWithRequest={request =>
-        // iOS also reports the about:blank and about:srcdoc frames that payment forms create.
-        (!request.isTopFrame && request.url.startsWith('about:')) || shouldLoadUrl(request.url)
-      }
+      onShouldStartLoadWithRequest={request => shouldLoadUrl(request.url)}
       onNavigationStateChange={state => onNavigate({ url: state.url, canGoBack: state.canGoBack })}
       onLoadProgress={event => onProgress(event.nativeEvent.progress)}
       onError={event => {
