@@ -75,6 +75,10 @@ function findIosProblems(
   outputDirectory: string,
   moduleName: string,
 ): string[] {
+  // Codegen excludes such a module from iOS.
+  if (moduleName.endsWith('Android')) {
+    return [];
+  }
   const { name, ios } = readPackageJson(projectRoot).codegenConfig;
   const className = ios.modulesProvider[moduleName];
   if (className === undefined) {

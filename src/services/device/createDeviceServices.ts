@@ -22,6 +22,7 @@ import { createWidget } from './createWidget';
 import { getAppInfo } from './getAppInfo';
 import NativeWantwaitBilling from './specs/NativeWantwaitBilling';
 import NativeWantwaitBrowserData from './specs/NativeWantwaitBrowserData';
+import NativeWantwaitHeadlessTaskAndroid from './specs/NativeWantwaitHeadlessTaskAndroid';
 import NativeWantwaitShareQueue from './specs/NativeWantwaitShareQueue';
 import NativeWantwaitWidget from './specs/NativeWantwaitWidget';
 
@@ -34,7 +35,7 @@ export function createDeviceServices(): Services {
     AdSlot: HouseAd,
     appInfo: getAppInfo(),
     appState: createAppStateMonitor(),
-    backgroundTask: createBackgroundTaskScheduler(),
+    backgroundTask: createBackgroundTaskScheduler(NativeWantwaitHeadlessTaskAndroid),
     billing: createBilling(NativeWantwaitBilling),
     browser: createBrowser(NativeWantwaitBrowserData),
     camera: createCamera(),
