@@ -62,6 +62,17 @@ test.each([
   expect(await fetchPath('/lamp')).toMatchObject({ value: { html } });
 });
 
+test.each([
+  ['text/html', '<meta charset="Shift_JIS">', '93fa967b', '日本'],
+  ['text/html', '<meta http-equiv="Content-Type" content="text/html; charset=latin1">', 'a3', '£'],
+  ['text/html; charset=utf-8', '<meta charset="latin1">', 'c2a3', '£'],
+])('decodes a "%s" body that starts with %s', async (contentType, metaTag, textHex, text) => {
+  const body = Buffer.concat([Buffer.from(metaTag), Buffer.from(textHex, 'hex')]);
+  server.setBody('/lamp', body, contentType);
+
+  expect(await fetchPath('/lamp')).toMatchObject({ value: { html: metaTag + text } });
+});
+
 test.each([403, 404, 503])('fails on status %d', async status => {
   server.setRoute('/lamp', (_, response) => {
     response.writeHead(status, { 'Content-Type': 'text/html' }).end('<title>Error</title>');

@@ -1,4 +1,5 @@
-import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import sniffHtmlEncoding from 'html-encoding-sniffer';
 import { createSuccess } from '../../domain/result';
 import type { PageFetcher } from '../pageFetcher.service';
 import { fetchBytes, type ResourceType } from './fetchBytes';
@@ -10,9 +11,12 @@ const HTML_RESOURCE_TYPE: ResourceType = {
 
 const CHARSET_PATTERN = /charset=["']?([\w-]+)/i;
 
-function getEncoding(contentType: string): string {
-  const charset = CHARSET_PATTERN.exec(contentType)?.[1] ?? '';
-  return normalizeEncoding(charset) ?? 'utf-8';
+function decodeHtml(bytes: Uint8Array, contentType: string): string {
+  const encoding = sniffHtmlEncoding(bytes, {
+    transportLayerEncodingLabel: CHARSET_PATTERN.exec(contentType)?.[1],
+    defaultEncoding: 'UTF-8',
+  });
+  return legacyHookDecode(bytes, encoding);
 }
 
 export function createPageFetcher(): PageFetcher {
@@ -23,7 +27,7 @@ export function createPageFetcher(): PageFetcher {
         return result;
       }
       const { bytes, contentType, url } = result.value;
-      const html = legacyHookDecode(new Uint8Array(bytes), getEncoding(contentType));
+      const html = decodeHtml(new Uint8Array(bytes), contentType);
       return createSuccess({ html, url });
     },
   };
