@@ -6,6 +6,7 @@ const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 const COPIED_PATHS = [
   'android',
   'ios',
+  'assets/fonts',
   'src/services',
   'src/domain/widget',
   'app.json',
@@ -32,12 +33,17 @@ export class ProjectCopy {
   }
 
   writeFile(filePath: string, text: string): void {
+    fs.mkdirSync(path.join(this.root, path.dirname(filePath)), { recursive: true });
     fs.writeFileSync(path.join(this.root, filePath), text);
   }
 
   replaceInFile(filePath: string, pattern: string | RegExp, replacement: string): void {
     const text = fs.readFileSync(path.join(this.root, filePath), 'utf8');
     this.writeFile(filePath, text.replace(pattern, replacement));
+  }
+
+  removeFile(filePath: string): void {
+    fs.rmSync(path.join(this.root, filePath), { recursive: true });
   }
 
   removeDirectory(): void {

@@ -7,6 +7,7 @@ import { findProjectReferenceProblems } from './projectReferences';
 import { findPropertyListProblems } from './propertyLists';
 import { findSwiftSyntaxProblems } from './swiftSyntax';
 import { findTargetMembershipProblems } from './targetMembership';
+import { findUsageDescriptionProblems } from './usageDescriptions';
 
 export const iosChecks: NativeCheck[] = [
   { name: 'iOS: Swift syntax', findProblems: findSwiftSyntaxProblems },
@@ -15,6 +16,7 @@ export const iosChecks: NativeCheck[] = [
   { name: 'iOS: target membership', findProblems: findTargetMembershipProblems },
   { name: 'iOS: extension embedding', findProblems: findEmbeddingProblems },
   { name: 'iOS: App Group', findProblems: findAppGroupProblems },
+  { name: 'iOS: usage descriptions', findProblems: findUsageDescriptionProblems },
   { name: 'iOS: fonts', findProblems: findFontProblems },
   { name: 'iOS: asset catalogs', findProblems: findAssetProblems },
 ];

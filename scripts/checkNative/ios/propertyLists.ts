@@ -25,11 +25,15 @@ export function findPropertyListProblems(projectRoot: string): string[] {
   });
 }
 
+export function readPropertyList(projectRoot: string, filePath: string): PlistObject {
+  return plist.parse(readProjectFile(projectRoot, filePath)) as PlistObject;
+}
+
 /** Returns an empty array when the file or its top-level `key` is missing. */
 export function readStringArray(projectRoot: string, filePath: string, key: string): string[] {
   if (!hasProjectFile(projectRoot, filePath)) {
     return [];
   }
-  const value = (plist.parse(readProjectFile(projectRoot, filePath)) as PlistObject)[key];
+  const value = readPropertyList(projectRoot, filePath)[key];
   return Array.isArray(value) ? value.map(String) : [];
 }
