@@ -143,6 +143,15 @@ describe.each([
   });
 });
 
+test('a reminder that is delivered before any tick has made its hold ready is kept', async () => {
+  const app = await launchStore();
+  app.controls.advanceClock(72 * HOUR_MS);
+
+  await app.store.synchronizeChanges();
+
+  expect((await readNotifications(app)).delivered).toMatchObject([{ holdId: 'lamp' }]);
+});
+
 test('an undo sends no second reminder', async () => {
   const app = await launchStore({ holds: [buildSkippedHold({ id: 'lamp' })] });
 
