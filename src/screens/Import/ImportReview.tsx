@@ -9,13 +9,8 @@ import type { ImportPreview } from '../../store/actions/importActions';
 import { ImportConfirmation } from './ImportConfirmation';
 import { ImportSummary } from './ImportSummary';
 
-interface ImportReviewProps {
-  preview: ImportPreview;
-  onCancel: () => void;
-}
-
-export function ImportReview({ preview, onCancel }: ImportReviewProps): ReactElement {
-  const { t } = useTranslation(['transfer', 'common']);
+export function ImportReview({ preview }: { preview: ImportPreview }): ReactElement {
+  const { t } = useTranslation('transfer');
   const actions = useActions();
   const [isImporting, setIsImporting] = useState(false);
   const [isImported, setIsImported] = useState(false);
@@ -37,12 +32,6 @@ export function ImportReview({ preview, onCancel }: ImportReviewProps): ReactEle
       </ScreenBody>
       <ScreenFooter>
         <Button label={t('import.confirm')} isLoading={isImporting} onPress={confirmImport} />
-        <Button
-          label={t('common:actions.cancel')}
-          variant="text"
-          isDisabled={isImporting}
-          onPress={onCancel}
-        />
       </ScreenFooter>
     </>
   );

@@ -9,12 +9,11 @@ import { hasImportChanges } from '../../domain/import/planImport';
 import { useAction } from '../../libs/hooks/useAction';
 import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
 import { useActions } from '../../libs/hooks/useAppStore';
-import type { StackScreenProps } from '../../navigation/routes';
 import type { ImportPreviewResult } from '../../store/actions/importActions';
 import { formatImportError } from './formatImportError';
 import { ImportReview } from './ImportReview';
 
-export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactElement {
+export function ImportScreen(): ReactElement {
   const { t } = useTranslation('transfer', { keyPrefix: 'import' });
   const actions = useActions();
   const [result, setResult] = useState<ImportPreviewResult | null>(null);
@@ -31,7 +30,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
     <Screen>
       <ScreenHeader title={t('title')} />
       {result?.ok && hasImportChanges(result.value.plan) ? (
-        <ImportReview preview={result.value} onCancel={navigation.goBack} />
+        <ImportReview preview={result.value} />
       ) : (
         <>
           <ScreenBody>

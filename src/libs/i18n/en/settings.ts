@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   plus: {
     activeTitle: 'Wantwait Plus',
-    activeDetail: 'Active · Manage subscription',
+    activeDetail: 'Manage subscription',
     freeTitle: 'Get Wantwait Plus',
     freeDetail: 'You’re on the free plan',
   },
@@ -11,7 +11,7 @@ export const settings = {
     currency: 'Currency',
     defaultWait: 'Default wait',
     autofill: 'Fill in details from links',
-    autofillDetail: 'Loads the page for its name, price and picture',
+    autofillDetail: 'Name, price and picture',
   },
   hourlyPay: {
     title: 'Hourly pay',
@@ -25,7 +25,7 @@ export const settings = {
     cooldownEnd: 'When a wait ends',
     priceDrop: 'When a price drops',
     quietHours: 'Quiet from {{start}} to {{end}}',
-    quietHoursDetail: 'On time, but without sound',
+    quietHoursDetail: 'On time, but silent',
     permission: 'Phone permission',
     granted: 'Allowed',
   },
@@ -33,7 +33,7 @@ export const settings = {
   data: {
     title: 'Your data stays on this phone',
     privacy: 'Privacy',
-    privacyDetail: 'Exactly what leaves this phone',
+    privacyDetail: 'What leaves this phone',
     noBackup: 'Your data is left out of cloud backups, so export it before you change phones.',
     lastExport: 'Last export: {{date}}.',
     neverExported: 'Not exported yet.',
@@ -44,7 +44,7 @@ export const settings = {
     message:
       'This removes every hold, goal, photo and setting from this phone, and it can’t be undone. Export first if you want a copy. It doesn’t cancel a subscription.',
     keyword: 'DELETE',
-    field: 'Type {{keyword}} to confirm',
+    field: 'Type “{{keyword}}” to confirm',
     wrongCase: 'Type it in capital letters.',
     confirm: 'Delete everything',
     failed: 'Couldn’t delete your data. Your holds and goals are still here.',
