@@ -63,13 +63,15 @@ test('"Open in browser" passes on the current page', async () => {
   expect(device.getState().externalDestinations).toEqual([CHECKOUT_URL]);
 });
 
-test('refuses a link to another app, and says so', async () => {
+test('refuses a link to another app, and says so until the next page', async () => {
   const { device } = await openBrowser();
 
   await pressButton('Open the shop’s app');
 
   expect(device.getState()).toMatchObject({ requestedUrls: [LAMP_URL], externalDestinations: [] });
-  expect(screen.getByText(/^This page tried to open another app/)).toBeVisible();
+  expect(screen.getByText(/^Links to other apps/)).toBeVisible();
+  await pressButton('Check out');
+  expect(screen.queryByText(/^Links to other apps/)).toBeNull();
 });
 
 test('shows an error, and Retry loads the page that failed', async () => {

@@ -54,6 +54,16 @@ export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElem
     return kind === 'page';
   }
 
+  function updateLocation(newLocation: typeof location): void {
+    if (!isWebUrl(newLocation.url)) {
+      return;
+    }
+    if (newLocation.url !== location.url) {
+      setIsAppNoticeVisible(false);
+    }
+    setLocation(newLocation);
+  }
+
   function reloadPage(): void {
     setStartUrl(location.url);
     setProgress(0);
@@ -79,7 +89,7 @@ export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElem
             ref={viewRef}
             url={upgradeToHttps(startUrl)}
             shouldLoadUrl={shouldLoadUrl}
-            onNavigate={newLocation => isWebUrl(newLocation.url) && setLocation(newLocation)}
+            onNavigate={updateLocation}
             onProgress={setProgress}
             onError={() => setHasFailed(true)}
           />

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
 import { useAction } from '../../libs/hooks/useAction';
@@ -9,6 +9,9 @@ import { CARD_RADIUS, PILL_RADIUS, SCREEN_MARGIN, useColors } from '../../libs/t
 import type { CameraPreviewHandle } from '../../services/camera.service';
 import { useIsScreenActive } from './useIsScreenActive';
 import { useTemporaryPhoto } from './useTemporaryPhoto';
+
+/** A frame that is taller than the photo would hide its sides. */
+const PHOTO_ASPECT_RATIO = 3 / 4;
 
 interface ViewfinderProps {
   hasPermission: boolean;
@@ -26,6 +29,7 @@ export function Viewfinder({
   const colors = useColors();
   const { camera } = useServices();
   const isScreenActive = useIsScreenActive();
+  const maxHeight = (useWindowDimensions().width - 2 * SCREEN_MARGIN) / PHOTO_ASPECT_RATIO;
   const previewRef = useRef<CameraPreviewHandle>(null);
   const { photoUri, setPhotoUri, releasePhoto } = useTemporaryPhoto();
 
@@ -39,8 +43,8 @@ export function Viewfinder({
   }
 
   return (
-    <>
-      <View style={[styles.frame, { backgroundColor: colors.scrim }]}>
+    <View style={styles.container}>
+      <View style={[styles.frame, { maxHeight, backgroundColor: colors.scrim }]}>
         {hasPermission && (
           <camera.Preview
             ref={previewRef}
@@ -80,11 +84,12 @@ export function Viewfinder({
           </>
         )}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'space-around' },
   frame: {
     flex: 1,
     marginHorizontal: SCREEN_MARGIN,

@@ -1,8 +1,10 @@
+import fc from 'fast-check';
 import { buildProductPage, SAMPLE_PRODUCTS } from '../../../dev/samples/sampleProducts';
 import { buildHold, buildHoldInput } from '../../../test/support/builders';
 import { openDraftEditor, suspendNextCall } from '../../../test/support/drafts';
 import { flushPromises } from '../../../test/support/testEnvironment';
 import { createEditDraft } from '../../domain/draft/createDraft';
+import { collectImagePaths } from '../../domain/photo/photoReferences';
 import { createDraftEditor } from './draftEditor';
 
 const { lamp, satchel } = SAMPLE_PRODUCTS;
@@ -169,4 +171,34 @@ describe('after replacing a photo in Edit', () => {
       LOCAL_URI,
     ]);
   });
+});
+
+test('any overlap of actions leaves exactly the files that the data refers to', async () => {
+  const userActions = {
+    pasteLamp: form => form.pasteLink(lamp.url),
+    pasteSatchel: form => form.pasteLink(satchel.url),
+    clearLink: form => form.editor.changeText('urlText', ''),
+    addPhoto: form => form.editor.addPhoto(LOCAL_URI),
+    removePhoto: form => form.editor.changeValues({ imagePath: null }),
+    saveDraft: form => form.saveDraft(),
+    deferDraft: form => form.editor.deferDraft(),
+    discardDraft: form => form.editor.discardDraft(),
+  };
+  const step = fc.tuple(fc.constantFrom(...Object.keys(userActions)), fc.nat(80));
+  const property = fc.asyncProperty(fc.array(step, { minLength: 2 }), async steps => {
+    const form = await openDraftEditor();
+    form.editor.changeValues({ title: 'My lamp', priceText: '30' });
+
+    for (const [actionName, microtaskCount] of steps) {
+      userActions[actionName](form);
+      for (let index = 0; index < microtaskCount; index += 1) {
+        await Promise.resolve();
+      }
+    }
+    await flushPromises();
+
+    const storedPaths = new Set(await form.services.photoStorage.listPhotos());
+    expect(storedPaths).toEqual(collectImagePaths(form.store.getData()));
+  });
+  await fc.assert(property, { seed: 1, numRuns: 200 });
 });

@@ -2,7 +2,7 @@ export const browser = {
   previousPage: 'Previous page',
   openExternally: 'Open in browser',
   openFailed: 'Couldn’t open your browser.',
-  otherApp: 'This page tried to open another app. To allow that, open it in your browser.',
+  otherApp: 'Links to other apps only work in your browser.',
   progress: 'Loading the page',
   error: {
     title: 'This page didn’t load',
