@@ -19,6 +19,12 @@ defineScreenshot('paywall', { scenario: 'plus-expired' }, async page => {
   await pressButtons(page, 'Save');
 });
 defineScreenshot('paywall-large-text', largeText, page => pressButtons(page, 'Remove ads'));
+defineScreenshot('paywall-large-text-notice', largeText, page =>
+  pressButtons(page, 'Remove ads', 'Restore'),
+);
+defineScreenshot('paywall-de', { ...free, locale: 'de-DE' }, page =>
+  pressButtons(page, 'Remove ads'),
+);
 definePaywallScreenshot('paywall-monthly', {}, page => pressControl(page, 'radio', /^Monthly/));
 definePaywallScreenshot('paywall-no-trial', { isTrialAvailable: false });
 definePaywallScreenshot('paywall-loading', { billingOutcome: 'noResponse' });

@@ -20,14 +20,14 @@ interface GoalSkipListProps {
 /** The skips that count toward `goal`, latest first. */
 export function GoalSkipList({ goal, children }: GoalSkipListProps): ReactElement {
   const { t } = useTranslation('goals');
-  const { formatDay } = useFormatter();
+  const { formatDate } = useFormatter();
   const holds = useAppData(data => data.holds);
   const skips = useMemo(() => listCreditedHolds(goal, holds).reverse(), [goal, holds]);
   return (
     <FlashList
       data={skips}
       keyExtractor={hold => hold.id}
-      renderItem={({ item }) => <HoldRow hold={item} caption={formatDay(item.decidedAt)} />}
+      renderItem={({ item }) => <HoldRow hold={item} caption={formatDate(item.decidedAt)} />}
       ListHeaderComponent={
         <View>
           {children}

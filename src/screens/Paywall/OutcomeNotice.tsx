@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
 import type { CheckoutOutcome } from './useCheckout';
@@ -14,27 +14,22 @@ const OUTCOME_ICONS = {
   notSaved: 'alert-circle-outline',
 } as const;
 
-interface OutcomeNoticeProps {
-  outcome: Exclude<CheckoutOutcome, { code: 'cancelled' }>;
-}
-
-export function OutcomeNotice({ outcome }: OutcomeNoticeProps): ReactElement {
+export function OutcomeNotice({ outcome }: { outcome: CheckoutOutcome }): ReactElement {
   const { t } = useTranslation('paywall');
+  // With large text, a long refusal reason would otherwise leave no room for the plans.
+  const maxHeight = useWindowDimensions().height * 0.4;
   const message =
     outcome.code === 'refused'
       ? t('outcomes.refused', { reason: outcome.reason })
       : t(`outcomes.${outcome.code}`);
   useAnnouncement(message);
   return (
-    <Notice
-      icon={OUTCOME_ICONS[outcome.code]}
-      tone="accent"
-      message={message}
-      style={styles.notice}
-    />
+    <ScrollView alwaysBounceVertical={false} style={[styles.container, { maxHeight }]}>
+      <Notice icon={OUTCOME_ICONS[outcome.code]} tone="accent" message={message} />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { marginVertical: 4 },
+  container: { flexGrow: 0, marginVertical: 4 },
 });

@@ -52,7 +52,7 @@ export function PlusOffer({ reason }: { reason: PaywallReason }): ReactElement {
     <>
       <ScreenHeader dismissal="close" trailing={restoreControl} />
       <ScreenBody contentContainerStyle={styles.body}>
-        <PaywallHeadline reason={reason} hasBrandMark={!isCompact} />
+        <PaywallHeadline reason={reason} hasBrandMark={!isCompact && outcome === null} />
         {!isCompact && <FeatureList />}
         {plan && <PlanPicker plans={plans} selectedPlanId={plan.id} onSelect={setSelectedPlanId} />}
         {!plan && (isLoading ? <PlansLoading /> : <PlansError error={error} />)}
@@ -60,7 +60,7 @@ export function PlusOffer({ reason }: { reason: PaywallReason }): ReactElement {
         {isCompact && <FeatureList />}
       </ScreenBody>
       <View style={styles.footer}>
-        {outcome !== null && outcome.code !== 'cancelled' && <OutcomeNotice outcome={outcome} />}
+        {outcome !== null && <OutcomeNotice outcome={outcome} />}
         {!isLargeText && purchaseControls}
       </View>
     </>

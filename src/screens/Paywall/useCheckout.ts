@@ -7,8 +7,11 @@ import type { PurchaseError, StoreRequestError } from '../../store/actions/billi
 type CheckoutRequest = 'purchase' | 'restore';
 
 /** How a purchase or a restore ended, when it did not grant Plus. */
-export type CheckoutOutcome =
+type RequestOutcome =
   PurchaseError | StoreRequestError | { code: 'pending' } | { code: 'nothingToRestore' };
+
+/** A cancellation is silent. */
+export type CheckoutOutcome = Exclude<RequestOutcome, { code: 'cancelled' }>;
 
 export interface Checkout {
   activeRequest: CheckoutRequest | null;
@@ -32,14 +35,15 @@ export function useCheckout(): Checkout {
   );
 
   const runRequest = useAction(
-    async (request: CheckoutRequest, sendRequest: () => Promise<CheckoutOutcome | null>) => {
+    async (request: CheckoutRequest, sendRequest: () => Promise<RequestOutcome | null>) => {
       setOutcome(null);
       setActiveRequest(request);
-      setOutcome(await sendRequest().finally(() => setActiveRequest(null)));
+      const newOutcome = await sendRequest().finally(() => setActiveRequest(null));
+      setOutcome(newOutcome?.code === 'cancelled' ? null : newOutcome);
     },
   );
 
-  async function sendPurchase(planId: PlanId): Promise<CheckoutOutcome | null> {
+  async function sendPurchase(planId: PlanId): Promise<RequestOutcome | null> {
     const result = await actions.purchasePlan(planId);
     if (!result.ok) {
       return result.error;
@@ -47,7 +51,7 @@ export function useCheckout(): Checkout {
     return result.value === 'pending' ? { code: 'pending' } : null;
   }
 
-  async function sendRestore(): Promise<CheckoutOutcome | null> {
+  async function sendRestore(): Promise<RequestOutcome | null> {
     const result = await actions.restorePurchases();
     if (!result.ok) {
       return result.error;

@@ -10,17 +10,18 @@ export const goals = {
   remainingAndSkips_other: '{{amount}} to go · {{count}} skips so far',
   empty: {
     title: 'What would you rather have?',
-    message: 'Set a goal, and the things you skip bring it closer.',
+    message: 'Set a goal, and each thing you skip brings it a little closer.',
   },
   detail: {
     saved: 'Saved toward this goal',
     percentOfTarget: '{{percent}} of {{target}}',
     target: 'Your target was {{target}}',
-    potential_one: '{{count}} item on hold adds {{amount}} if you skip it.',
-    potential_other: '{{count}} items on hold add {{amount}} if you skip them.',
+    potential_one: '{{count}} item on hold would add {{amount}} to this goal if you skip it.',
+    potential_other: '{{count}} items on hold would add {{amount}} to this goal if you skip them.',
     skips: 'Skipped for this goal',
     noSkips: 'No skips yet',
-    noSkipsHint: 'Choose this goal when you put something on hold. Skip it, and it shows up here.',
+    noSkipsHint:
+      'Choose this goal when you add or edit an item. Skip that item, and it shows up here.',
   },
   archive: {
     action: 'Archive',

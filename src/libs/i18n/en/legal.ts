@@ -27,15 +27,23 @@ export const legal = {
     },
     browser: {
       title: 'Pages you open',
-      text: '“Open link” shows the page in a private browser, apart from your usual one. The site, and anything it loads, sees your visit. On Android, a site can keep data in that browser until you delete all data.',
+      text: '“Open link” shows the page in a private browser, apart from your usual one. The site, and anything it loads, sees your visit.',
+    },
+    browserOnAndroid: {
+      title: 'Pages you open',
+      text: '“Open link” shows the page in the app’s own browser, apart from your usual one. The site, and anything it loads, sees your visit. It can keep data in that browser until you delete all data.',
     },
     store: {
       title: 'The store',
-      text: 'The app asks the App Store or Google Play for prices and whether you have Plus. The store handles payment, so the app never sees your name or card. On Android, Google Play billing also sends its own diagnostics to Google.',
+      text: 'The app asks the App Store for prices and whether you have Plus. The store handles payment, so the app never sees your name or card.',
+    },
+    storeOnAndroid: {
+      title: 'The store',
+      text: 'The app asks Google Play for prices and whether you have Plus. The store handles payment, so the app never sees your name or card. Google Play billing also sends its own diagnostics to Google.',
     },
     exports: {
       title: 'Files you export',
-      text: 'An export goes only where you send it. Anyone who has the file can read it.',
+      text: 'An export holds your items, goals and photos, and goes only where you send it. Anyone who has the file can read it.',
     },
     records: {
       title: 'Holds, goals and savings',
@@ -55,7 +63,11 @@ export const legal = {
     },
     backup: {
       title: 'No cloud backup',
-      text: 'Your data is left out of iCloud and Google backups. To move it to a new phone, export it and import it there. Android’s direct phone-to-phone transfer also works.',
+      text: 'Your data is left out of iCloud and computer backups. To move it to a new phone, export it and import it there.',
+    },
+    backupOnAndroid: {
+      title: 'No cloud backup',
+      text: 'Your data is left out of Google backups. To move it to a new phone, export it and import it there, or use the direct phone-to-phone transfer of Android 9 and later.',
     },
     deletion: {
       title: 'Deleting everything',
@@ -63,7 +75,7 @@ export const legal = {
     },
     renewal: {
       title: 'Payment and renewal',
-      text: 'Plus is billed monthly or yearly to your App Store or Google Play account, at the price shown before you confirm. It renews automatically until you cancel.',
+      text: 'Plus is billed monthly or yearly to your store account, at the price shown before you confirm. It renews automatically until you cancel.',
     },
     trial: {
       title: 'Free trial',

@@ -10,7 +10,7 @@ export const paywall = {
       'On the free plan every wait is {{cooldownHours}} hours. With Plus, you choose how long.',
     priceAlert: 'Plus follows the price while you wait, if it can read the shop’s page.',
     analytics: 'See how your savings grow, and when temptation strikes.',
-    ads: 'Plus removes the ads, and the limits with them.',
+    ads: 'Plus removes the ads, and gives you room for everything you want to wait on.',
     general: 'More room to wait, and a clearer view of what you keep.',
   },
   features: {
@@ -46,21 +46,20 @@ export const paywall = {
     startTrial: 'Start free trial',
     subscribe: 'Subscribe',
     trialTerms:
-      'Free until {{date}}, then {{price}}. Renews automatically until you cancel in your store settings.',
-    terms:
-      '{{price}}, starting today. Renews automatically until you cancel in your store settings.',
+      'Free until {{date}}, then {{price}}. Renews automatically until you cancel in the store.',
+    terms: '{{price}}, starting today. Renews automatically until you cancel in the store.',
     stayFree: 'Keep the free plan',
   },
   restore: 'Restore',
   restoring: 'Restoring purchases',
   outcomes: {
     pending: 'Your purchase is waiting for approval. Plus turns on as soon as it goes through.',
-    nothingToRestore: 'Nothing to restore. This store account has no active subscription.',
+    nothingToRestore: 'Nothing to restore. This store account doesn’t have Plus.',
     offline: 'Connect to subscribe or restore.',
     timeout: 'The store didn’t answer. Try again in a moment.',
     refused: 'That didn’t go through. {{reason}}',
     notSaved:
       'You’re subscribed, but this phone couldn’t save it. Free up storage, then tap Restore.',
   },
-  success: { title: 'You have Plus', message: 'Everything is unlocked. Taking you back…' },
+  success: { title: 'You have Plus', message: 'Back to where you were…' },
 } as const;
