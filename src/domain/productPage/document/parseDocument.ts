@@ -5,9 +5,9 @@ import type { PageDocument } from './pageDocument';
 import { parseJsonLd } from './parseJsonLd';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-/** Hermes parses this many characters of dense markup in about 30 ms. */
-export const CHUNK_LENGTH = 24 * 1024;
-const CHECK_INTERVAL_LENGTH = 3 * CHUNK_LENGTH;
+/** Hermes parses this many characters of dense markup in about 20 ms. */
+export const CHUNK_LENGTH = 16 * 1024;
+const CHECK_INTERVAL_LENGTH = 4 * CHUNK_LENGTH;
 
 function isBareJsonLd(html: string): boolean {
   return html.length <= CHUNK_LENGTH && html.trimStart().startsWith('{');
@@ -46,6 +46,7 @@ export async function parseDocument(
     parser.write(html.slice(offset, offset + CHUNK_LENGTH));
     await yieldToEventLoop();
     if (offset % CHECK_INTERVAL_LENGTH === 0) {
+      // The check gets its own slice, as it can take as long as a chunk.
       const canStop = isSufficient(document);
       await yieldToEventLoop();
       if (canStop) {
