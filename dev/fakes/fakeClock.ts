@@ -1,5 +1,5 @@
 import type { Clock } from '../../src/services/clock.service';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../../src/libs/utils/emitter';
 import { subscribeToField, type FakeDevice } from './fakeDevice';
 
 export function createFixedClock(nowMs: number): Clock {

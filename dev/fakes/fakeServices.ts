@@ -4,7 +4,7 @@ import type { Clock } from '../../src/services/clock.service';
 import type { KeyValueStorage } from '../../src/services/keyValueStorage.service';
 import type { Services } from '../../src/services/services';
 import { createFakeNotifier, type FakeNotifier } from '../../test/support/fakeNotifier';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../../src/libs/utils/emitter';
 import { FakeAdBanner } from './FakeAdBanner';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeBrowser } from './fakeBrowser';

@@ -10,6 +10,7 @@ import { buildActiveHolds, buildRecentDecisions } from './scenarioParts';
 
 const LONG_TITLE =
   'Electric standing desk, 55 × 24 inches, height adjustable, with four memory presets, a cable tray and a solid walnut top';
+const RECENT_HOLD_COUNT = 7;
 const MAX_PRICE = 999_999_999;
 
 function buildFreeScenario(nowMs: number): DataOverrides {
@@ -63,6 +64,11 @@ function buildPlusScenario(
       { id: 'second-drop', holdId: watched.id, price: 21_900, checkedAt: nowMs - 14 * HOUR_MS },
     ],
   };
+}
+
+/** The Plus scenario with four years of history, and `holdCount` holds in all. */
+export function buildLargeScenario(nowMs: number, holdCount: number): DataOverrides {
+  return buildPlusScenario(nowMs, holdCount - RECENT_HOLD_COUNT, 4 * 365);
 }
 
 /** Nine active holds and three goals on the free tier. */
@@ -145,7 +151,7 @@ export const SCENARIOS = {
   free: buildFreeScenario,
   plus: nowMs => buildPlusScenario(nowMs),
   'plus-expired': buildExpiredScenario,
-  'large-dataset': nowMs => buildPlusScenario(nowMs, 2993, 1460),
+  'large-dataset': nowMs => buildLargeScenario(nowMs, 3000),
   'edge-cases': buildEdgeCaseScenario,
 } satisfies Record<string, (nowMs: number) => DataOverrides | null>;
 

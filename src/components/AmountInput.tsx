@@ -7,9 +7,8 @@ import { parsePriceInput } from '../domain/money/parsePriceInput';
 import { useFormatter } from '../libs/hooks/useFormatter';
 import { AMOUNT_FONT_SIZE, FONT_FAMILIES, SCREEN_MARGIN, useColors } from '../libs/theme';
 import { AppTextInput } from './AppTextInput';
-import { DIGIT_WIDTH_EM, LargeAmount } from './LargeAmount';
+import { DIGIT_WIDTH_EM, LargeAmount, MINOR_PART_SCALE } from './LargeAmount';
 
-const SYMBOL_SCALE = 0.56;
 const MIN_FONT_SIZE = AMOUNT_FONT_SIZE / 3;
 const NUMBER_WITHOUT_SYMBOL = /^[\d.,' ]{0,16}$/;
 
@@ -44,7 +43,7 @@ export function AmountInput({
   const isFormatted = !isFocused && (amount.ok || text === '');
   const { prefix, integer: zero, suffix } = formatAmountParts(0, currency, locale);
   // The digits are centered, so both sides need room for the symbol.
-  const widthEm = DIGIT_WIDTH_EM * (text.length + 2 * SYMBOL_SCALE * (prefix + suffix).length);
+  const widthEm = DIGIT_WIDTH_EM * (text.length + 2 * MINOR_PART_SCALE * (prefix + suffix).length);
   const fontSize = Math.min(AMOUNT_FONT_SIZE, Math.max(MIN_FONT_SIZE, availableWidth / widthEm));
 
   function changeFocus(isNowFocused: boolean): void {
@@ -102,7 +101,7 @@ interface AffixesProps {
 function Affixes({ text, prefix, suffix, placeholder, fontSize }: AffixesProps): ReactElement {
   const { textMuted: color } = useColors();
   const digitStyle = [styles.digits, { fontSize }];
-  const symbolStyle = [styles.symbol, { color, fontSize: fontSize * SYMBOL_SCALE }];
+  const symbolStyle = [styles.symbol, { color, fontSize: fontSize * MINOR_PART_SCALE }];
   const textProps = { allowFontScaling: false, numberOfLines: 1, ellipsizeMode: 'clip' } as const;
   return (
     <View aria-hidden style={styles.layer}>

@@ -6,7 +6,7 @@ import { useFormatter } from '../libs/hooks/useFormatter';
 import { AMOUNT_FONT_SIZE, FONT_FAMILIES, SCREEN_MARGIN, useColors } from '../libs/theme';
 
 /** The symbol and the decimals, relative to the integer. */
-const MINOR_PART_SCALE = 0.56;
+export const MINOR_PART_SCALE = 0.56;
 
 /** The width of a digit of Inter Bold, in em. */
 export const DIGIT_WIDTH_EM = 0.64;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -38,7 +38,7 @@ export function Screen({ children, isInsideTabs = false }: ScreenProps): ReactEl
 export function ScreenBody({
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps): ReactElement {
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

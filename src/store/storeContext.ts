@@ -10,6 +10,11 @@ import { createInitialState, type AppState } from './appState';
 import { deleteDroppedPhotos, deleteUnreferencedPhotos } from './photoCleanup';
 import { validateChangedRecords } from './validateChangedRecords';
 
+interface UpdateOptions {
+  /** The rule's new records have passed the stored schema already, as those of an import have. */
+  isValidated?: boolean;
+}
+
 /** What actions are built on. Its asynchronous methods run one at a time, in call order. */
 export interface StoreContext {
   services: Services;
@@ -21,7 +26,10 @@ export interface StoreContext {
    * Applies a domain rule to the latest data, writes the result, then publishes it. Rejects, and
    * changes nothing, when the data is not loaded, a record is invalid or the write fails.
    */
-  updateData(applyRule: (data: AppData, nowMs: number) => DataChange): Promise<DataChange>;
+  updateData(
+    applyRule: (data: AppData, nowMs: number) => DataChange,
+    options?: UpdateOptions,
+  ): Promise<DataChange>;
   /** Overwrites the stored data, even when it is unreadable. Only for a confirmed deletion. */
   replaceData(createData: (data: AppData) => AppData): Promise<void>;
   /** Statuses follow from the clock, so they are published now and stored with the next write. */
@@ -59,9 +67,11 @@ export function createStoreContext(services: Services): StoreContext {
     return true;
   }
 
-  async function commitData(data: AppData): Promise<void> {
+  async function commitData(data: AppData, { isValidated }: UpdateOptions = {}): Promise<void> {
     const previousData = getData();
-    validateChangedRecords(previousData, data);
+    if (!isValidated) {
+      validateChangedRecords(previousData, data);
+    }
     await repository.saveData(data);
     state.setState({ loadStatus: 'loaded', data });
     await deleteDroppedPhotos(photoStorage, previousData, data);
@@ -72,7 +82,7 @@ export function createStoreContext(services: Services): StoreContext {
     state,
     getData,
     loadData: () => mutex.runExclusive(() => isLoaded() || readStoredData()),
-    updateData: applyRule =>
+    updateData: (applyRule, options) =>
       mutex.runExclusive(async () => {
         if (!isLoaded()) {
           throw new Error(`loadStatus must be "loaded", received "${state.getState().loadStatus}"`);
@@ -84,7 +94,7 @@ export function createStoreContext(services: Services): StoreContext {
           return change;
         }
         const data = reconcileData(change.value, nowMs);
-        await commitData(data);
+        await commitData(data, options);
         return createSuccess(data);
       }),
     replaceData: createData => mutex.runExclusive(() => commitData(createData(getData()))),

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../dev/fakes/emitter';
+import { createEmitter } from '../../src/libs/utils/emitter';
 import {
   answerPermissionRequest,
   openExternalDestination,

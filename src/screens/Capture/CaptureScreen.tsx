@@ -1,11 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Screen } from '../../components/Screen';
+import { StyleSheet } from 'react-native';
+import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppStore } from '../../libs/hooks/useAppStore';
 import { SheetListenerContext } from '../../libs/hooks/useSheetVisibility';
-import { SCREEN_MARGIN } from '../../libs/theme';
 import type { StackScreenProps } from '../../navigation/routes';
 import { createDraftEditor } from '../../store/capture/draftEditor';
 import { CategoryChips } from './CategoryChips';
@@ -59,10 +58,9 @@ function CaptureForm({ wasDeferred }: { wasDeferred: boolean }): ReactElement {
     <SheetListenerContext value={setIsSheetVisible}>
       <Screen>
         <ScreenHeader dismissal="close" title={t(`screenTitle.${draft.mode}`)} />
-        <ScrollView
+        <ScreenBody
           ref={scrollViewRef}
           onLayout={onViewportLayout}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}
         >
           {wasDeferred && <DeferredDraftNotice />}
@@ -89,7 +87,7 @@ function CaptureForm({ wasDeferred }: { wasDeferred: boolean }): ReactElement {
             onChange={category => editor.changeValues({ category })}
           />
           <OptionRows noteRef={noteRef} />
-        </ScrollView>
+        </ScreenBody>
         <SaveFooter onSave={saveDraft} />
         <CloseGuard />
       </Screen>
@@ -98,5 +96,5 @@ function CaptureForm({ wasDeferred }: { wasDeferred: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { padding: SCREEN_MARGIN, paddingTop: 4, gap: 12 },
+  body: { paddingTop: 4, gap: 12 },
 });

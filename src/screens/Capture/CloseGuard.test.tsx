@@ -105,3 +105,12 @@ describe('in Edit', () => {
     expect(screen.queryByText('Edit hold')).toBeNull();
   });
 });
+
+test('closes on Discard while storage refuses writes', async () => {
+  const { device } = await openChangedForm();
+  device.setState({ storageFault: 'write' });
+
+  await closeForm('Discard');
+
+  expect(screen.getByText('Nothing on hold.')).toBeVisible();
+});

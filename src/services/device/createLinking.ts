@@ -1,11 +1,11 @@
 import { Linking as NativeLinking } from 'react-native';
 import type { Linking } from '../linking.service';
-import { createBufferedEmitter } from './createBufferedEmitter';
+import { createEmitter } from '../../libs/utils/emitter';
 
 const DEEP_LINK_PREFIX = 'wantwait://';
 
 export function createLinking(): Linking {
-  const deepLinks = createBufferedEmitter<string>();
+  const deepLinks = createEmitter<string>({ isBuffered: true });
 
   function handleUrl(url: string | null): void {
     if (url?.startsWith(DEEP_LINK_PREFIX)) {

@@ -16,7 +16,7 @@ import { i18n } from '../../libs/i18n/i18n';
 import { LIGHT_COLORS } from '../../libs/theme/colors';
 import type { LocalNotification, NotificationEvent, Notifier } from '../notifier.service';
 import type { PermissionStatus } from '../permissionStatus';
-import { createBufferedEmitter } from './createBufferedEmitter';
+import { createEmitter } from '../../libs/utils/emitter';
 
 /** Notifee launches the main activity only for a press action with this id. */
 const OPEN_ACTION_ID = 'default';
@@ -110,7 +110,7 @@ function parseEvent({ id, data }: Notification): NotificationEvent | null {
 }
 
 function listenForEvents(): Pick<Notifier, 'onOpen' | 'setSkipActionHandler'> {
-  const openEvents = createBufferedEmitter<NotificationEvent>();
+  const openEvents = createEmitter<NotificationEvent>({ isBuffered: true });
   // A cold-start tap can arrive both as an event and as the initial notification.
   const openedDeliveryKeys = new Set<unknown>();
   let handleSkipAction: ((event: NotificationEvent) => Promise<void>) | undefined;

@@ -71,8 +71,9 @@ export function createImportActions({
             copiedPathsByPath.set(imagePath, await photoStorage.copyPhoto(getFileUri(imagePath)));
           }
         }
-        await updateData(data =>
-          createSuccess(renamePhotos(createPlan(data).mergedData, copiedPathsByPath)),
+        await updateData(
+          data => createSuccess(renamePhotos(createPlan(data).mergedData, copiedPathsByPath)),
+          { isValidated: true },
         );
       } finally {
         await deleteUnlessReferenced(photoStorage, [...copiedPathsByPath.values()], getData());

@@ -5,7 +5,8 @@ import { applyUserValues, includeLatePhoto, isFieldTouched } from '../../domain/
 import type { DraftValues, HoldDraft } from '../../domain/draft/holdDraft';
 import { deleteDraft, storeDraft } from '../../domain/draft/storedDrafts';
 import type { HoldInput } from '../../domain/hold/hold';
-import { findById } from '../../domain/records';
+import { findById, removeById } from '../../domain/records';
+import { createSuccess } from '../../domain/result';
 import { isPaste } from '../../domain/text/isPaste';
 import { ignoreError } from '../../libs/utils/ignoreError';
 import type { AppStore } from '../appStore';
@@ -48,6 +49,13 @@ export function createDraftEditor(store: AppStore, initialDraft: HoldDraft): Dra
   function editHold(input: HoldInput): Promise<DataChange> {
     const { imagePath } = includeLatePhoto(getDraft(), getData());
     return actions.editHold(id, { ...input, imagePath });
+  }
+
+  /** Lets the form close while storage refuses writes. The next write stores the removal. */
+  function dropDraftFromMemory(): DataChange {
+    const data = { ...getData(), drafts: removeById(getData().drafts, id) };
+    store.state.setState({ data });
+    return createSuccess(data);
   }
 
   return {
@@ -102,7 +110,9 @@ export function createDraftEditor(store: AppStore, initialDraft: HoldDraft): Dra
 
     discardDraft: () =>
       closeDraft('closed', async () => {
-        const change = await store.updateData(data => deleteDraft(data, id));
+        const change = await store
+          .updateData(data => deleteDraft(data, id))
+          .catch(dropDraftFromMemory);
         await removeSharePayload();
         return change;
       }),

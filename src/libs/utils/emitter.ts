@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../src/services/unsubscribe';
+import type { Unsubscribe } from '../../services/unsubscribe';
 
 export interface Emitter<Event> {
   subscribe(listener: (event: Event) => void): Unsubscribe;
