@@ -53,6 +53,19 @@ test('a horizontal drag selects the month where it ends and does not scroll', as
   expect(await getPeriodCenter(page, 'September')).toEqual(end);
 });
 
+test('the end of a mouse drag is not a press on the month where it began', async ({ page }) => {
+  await openAnalytics(page);
+  const { x, y } = await getPeriodCenter(page, 'September');
+  await getPeriod(page, 'December').hover();
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: DRAG_STEP_COUNT });
+  await expect(getPeriod(page, 'September')).toBeChecked();
+
+  await page.mouse.up();
+
+  await expect(getPeriod(page, 'September')).toBeChecked();
+});
+
 test('a vertical drag on the chart scrolls and keeps the selection', async ({ page }) => {
   await openAnalytics(page);
   const start = await getPeriodCenter(page, 'October');

@@ -6,6 +6,7 @@ import {
   openTab,
   pressButtons,
   pressControl,
+  setDeviceState,
 } from '../support/previewPage';
 import { defineScreenshot } from './defineScreenshot';
 
@@ -59,8 +60,12 @@ defineAnalyticsScreenshot('month-end', plus, scrollToText('Night'));
 defineAnalyticsScreenshot('lower-period', plus, selectOption(/, −\$/));
 defineAnalyticsScreenshot('week', plus, showWeeks);
 defineAnalyticsScreenshot('running-total', plus, selectOption('Running total'));
-defineAnalyticsScreenshot('no-decisions-in-range', plus, showWeeks, page =>
-  callControl(page, 'advanceClock', 60 * DAY_MS),
+defineAnalyticsScreenshot(
+  'no-decisions-in-range',
+  plus,
+  showWeeks,
+  page => setDeviceState(page, { scheduledNotifications: [] }),
+  page => callControl(page, 'advanceClock', 60 * DAY_MS),
 );
 
 defineAnalyticsScreenshot('locked', { scenario: 'free' });

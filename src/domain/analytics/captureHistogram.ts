@@ -13,7 +13,7 @@ const TIMES_OF_DAY = [
   { name: 'night', startHour: 22, endHour: Infinity },
 ] as const;
 
-export type TimeOfDay = (typeof TIMES_OF_DAY)[number]['name'];
+type TimeOfDay = (typeof TIMES_OF_DAY)[number]['name'];
 
 export interface HistogramRow {
   timeOfDay: TimeOfDay;

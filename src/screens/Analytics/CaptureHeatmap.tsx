@@ -7,7 +7,7 @@ import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALES, useColors } from '../../libs/theme';
 
 const MIN_FILL_OPACITY = 0.12;
-/** The most at which `textPrimary` keeps a contrast of 4.5:1 in the dark scheme. */
+/** Keeps `textPrimary` above a contrast of 4.5:1 in the dark scheme. */
 const MAX_FILL_OPACITY = 0.48;
 
 interface CaptureHeatmapProps {

@@ -10,7 +10,7 @@ interface PeriodColumnProps {
   point: ChartPoint;
   isSelected: boolean;
   hasLabel: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function PeriodColumn({

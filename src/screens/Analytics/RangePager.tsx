@@ -66,7 +66,7 @@ function ResetButton({ label, onPress }: { label: string; onPress: () => void })
 }
 
 const styles = StyleSheet.create({
-  pager: { marginVertical: 4, flexDirection: 'row', alignItems: 'center' },
+  pager: { marginVertical: 6, flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
   resetButton: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 });

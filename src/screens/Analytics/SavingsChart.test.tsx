@@ -73,6 +73,16 @@ describe('selection', () => {
     expect(screen.getByLabelText('Saved in August 2026: $0.00')).toBeVisible();
   });
 
+  test('follows a press after a drag has ended', async () => {
+    await openChart();
+    await dragAcrossChart([300, 100, 0]);
+    await simulateEvent(() => jest.runOnlyPendingTimers());
+
+    await pressControl('radio', /^Saved in November/);
+
+    expect(screen.getByRole('radio', { name: /^Saved in November/ })).toBeChecked();
+  });
+
   test('plays one haptic for a drag within one period', async () => {
     const { device } = await openChart();
 

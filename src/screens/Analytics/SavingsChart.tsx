@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -14,6 +14,7 @@ import { formatAxisAmount } from './formatAxisAmount';
 import { PeriodColumn } from './PeriodColumn';
 
 const PLOT_HEIGHT = 148;
+const AXIS_LABEL_HEIGHT = 20;
 const AMOUNT_LABEL_GAP = 12;
 const AXIS_LABEL_GAP = 8;
 
@@ -46,6 +47,7 @@ export function SavingsChart({
   const { t } = useTranslation('analytics');
   const { locale } = useFormatter();
   const { fontScale } = useWindowDimensions();
+  const [isDragging, setIsDragging] = useState(false);
   const fontSize = TEXT_STYLES.footnote.fontSize * Math.min(fontScale, MAX_BAR_FONT_SCALE);
 
   const amounts = points.map(point => point.amountMinor);
@@ -61,18 +63,16 @@ export function SavingsChart({
   const axisLabelWidth = estimateMaxWidth(axisLabels, fontSize) + AXIS_LABEL_GAP;
   const labelStep = Math.ceil((axisLabelWidth * points.length) / plotWidth);
 
-  function selectNearestPoint({ x }: { x: number }): void {
-    onSelect(Math.round(createIndexScale(points.length, plotWidth).invert(x)));
-  }
-
   // A drag that starts vertically fails this gesture and scrolls the screen instead.
   const panGesture = usePanGesture({
     testID: 'savings-chart-pan',
     runOnJS: true,
     activeOffsetX: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
     failOffsetY: [-DRAG_START_DISTANCE, DRAG_START_DISTANCE],
-    onActivate: selectNearestPoint,
-    onUpdate: selectNearestPoint,
+    onActivate: () => setIsDragging(true),
+    onUpdate: ({ x }) => onSelect(Math.round(createIndexScale(points.length, plotWidth).invert(x))),
+    // A mouse release is also a press on the column where the drag began, which must be ignored.
+    onDeactivate: () => requestAnimationFrame(() => setIsDragging(false)),
   });
 
   return (
@@ -106,7 +106,7 @@ export function SavingsChart({
               point={point}
               isSelected={index === selectedIndex}
               hasLabel={(points.length - 1 - index) % labelStep === 0}
-              onPress={() => onSelect(index)}
+              onPress={isDragging ? undefined : () => onSelect(index)}
             />
           ))}
         </View>
@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   chart: { marginEnd: -END_OVERFLOW, alignItems: 'flex-end' },
   background: { position: 'absolute', left: 0, height: PLOT_HEIGHT, justifyContent: 'center' },
   line: { position: 'absolute', right: 0 },
-  columns: { height: PLOT_HEIGHT + 20, flexDirection: 'row' },
+  columns: { height: PLOT_HEIGHT + AXIS_LABEL_HEIGHT, flexDirection: 'row' },
 });
