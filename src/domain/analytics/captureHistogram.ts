@@ -1,7 +1,7 @@
 import type { Hold } from '../hold/hold';
 import { getDayStart } from '../time/calendar';
-import { DAY_MS, HOUR_MS } from '../time/duration';
-import { DAYS_PER_WEEK, getWeekdayIndex, isInRange, type TimeRange } from './periods';
+import { DAY_MS, DAYS_PER_WEEK, HOUR_MS } from '../time/duration';
+import { getWeekdayIndex, isInRange, type TimeRange } from './periods';
 
 /** A night belongs to the day on which it began, so 01:00 on Saturday is Friday night. */
 const DAY_START_HOUR = 5;

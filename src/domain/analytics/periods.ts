@@ -1,9 +1,9 @@
 import { getDayStart, getMonthStart } from '../time/calendar';
+import { DAYS_PER_WEEK } from '../time/duration';
 
 export const PERIOD_UNITS = ['week', 'month'] as const;
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
-export const DAYS_PER_WEEK = 7;
 export const PERIODS_PER_RANGE = 6;
 
 /** `endMs` is exclusive. */
