@@ -21,6 +21,10 @@ function shareText(text, currency = 'USD') {
 }
 
 describe('a shared price', () => {
+  test.each(['The $100 Startup', 'PlayStation 5 499,99 €'])('is uncertain in the name %p', name => {
+    expect(shareText(`${name} ${LAMP_URL}`).priceSource).toBe('uncertain');
+  });
+
   test.each([
     ['$39.00', 'CAD', 'CAD', 'share'],
     ['399 kr', 'NOK', 'NOK', 'share'],

@@ -42,10 +42,11 @@ export function applySharedText(
   if (price === null) {
     return filledDraft;
   }
-  const { decimalAmount, candidateCurrencies } = price;
-  const isOwnCurrency = candidateCurrencies.includes(draft.currency);
-  const currency = isOwnCurrency ? draft.currency : (candidateCurrencies[0] ?? draft.currency);
-  const priceSource = isOwnCurrency || candidateCurrencies.length === 1 ? 'share' : 'uncertain';
+  const { decimalAmount, candidateCurrencies, mayBePartOfName } = price;
+  const isFormCurrency = candidateCurrencies.includes(draft.currency);
+  const currency = isFormCurrency ? draft.currency : (candidateCurrencies[0] ?? draft.currency);
+  const isCurrencyKnown = isFormCurrency || candidateCurrencies.length === 1;
+  const priceSource = isCurrencyKnown && !mayBePartOfName ? 'share' : 'uncertain';
   return applyPrice(filledDraft, { decimalAmount, currency, priceSource }, locale);
 }
 

@@ -4,7 +4,7 @@ import { removeInvisibleCharacters } from '../text/removeInvisibleCharacters';
 const NON_ASCII_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙༠-༩၀-၉]/g;
 const ZERO_CODE_POINTS_DESCENDING = [0x1040, 0x0f20, 0x0e50, 0x09e6, 0x0966, 0x06f0, 0x0660];
 
-const FULL_WIDTH_CHARACTER = /[\uff01-\uff5e\uffe0-\uffe6]/g;
+const FULL_WIDTH_CHARACTER = /[\uff01-\uff5e￠￡￥￦]/g;
 
 /** Replaces the digits of other scripts with ASCII digits. The length does not change. */
 export function convertDigitsToAscii(text: string): string {

@@ -44,6 +44,16 @@ test.each([
   ['$39', 'CAD', 3900],
   ['14,- €', 'EUR', 1400],
   ['499:-', 'SEK', 49_900],
+  ['Fr. 49.—', 'CHF', 4900],
+  ['Rs. 499/-', 'INR', 49_900],
+  ['kr 1.299,-', 'NOK', 129_900],
+  ['35€99', 'EUR', 3599],
+  ['AUD $129.00', 'AUD', 12_900],
+  ['49,95 € EUR', 'EUR', 4995],
+  ['49,99 €*', 'EUR', 4999],
+  ['3,900円（税込）', 'JPY', 3900],
+  ['299.000 VNĐ', 'VND', 299_000],
+  ['Mex$ 499', 'MXN', 49_900],
 ])('reads pasted %j in %s as %i', (text, currency, amountMinor) => {
   expectInEveryLocale(text, currency, { ok: true, amountMinor });
 });
@@ -124,6 +134,8 @@ test.each([
   ['1.299,00 €', 'USD', 'currencyMismatch'],
   ['$39', 'EUR', 'currencyMismatch'],
   ['$39 CAD', 'USD', 'currencyMismatch'],
+  ['CAD $39', 'USD', 'currencyMismatch'],
+  ['was $39', 'USD', 'invalidFormat'],
 ])('rejects %j in %s with %s', (text, currency, error) => {
   expectInEveryLocale(text, currency, { ok: false, error });
 });

@@ -21,6 +21,8 @@ const LEADING_AMOUNT = new RegExp(`^ ?(?:${AMOUNT_PATTERN.source})`);
 const AMOUNTS = new RegExp(AMOUNT_PATTERN, 'g');
 const LINES_WITH_DIGITS = /^[^\d\n]*\d.*/gm;
 const MAX_AMOUNT_LENGTH = 24;
+/** French shops write 35.99 as "35€99". */
+const EURO_SIGN_FRACTION = /^€(\d{2})(?![\d%€]|[.,]\d)/;
 
 function isCurrencyUse(symbol: CurrencySymbol, amountText: string, line: string): boolean {
   const isUnitLike = UNIT_LIKE_SYMBOL.test(symbol.text);
@@ -58,6 +60,15 @@ function matchPrice(line: string, amount: RegExpMatchArray, minIndex: number): P
   const symbolBefore = findSymbolBefore(line, startIndex, minIndex);
   const prefix =
     symbolBefore && isCurrencyUse(symbolBefore, amountText, line) ? symbolBefore : null;
+  const euroFraction = EURO_SIGN_FRACTION.exec(line.slice(endIndex, endIndex + MAX_AMOUNT_LENGTH));
+  if (euroFraction !== null && prefix === null && /^\d+$/.test(amountText)) {
+    return {
+      decimalAmount: `${amountText}.${euroFraction[1]}`,
+      candidateCurrencies: ['EUR'],
+      startIndex,
+      endIndex: endIndex + euroFraction[0].length,
+    };
+  }
   const symbolAfter = findOwnSuffix(line, amountText, endIndex);
   // After a prefix, only a code that narrows it is a suffix, as in "$29.95 AUD".
   const suffix =

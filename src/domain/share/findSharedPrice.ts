@@ -1,23 +1,33 @@
 import { normalizeNumericText } from '../money/normalizeNumericText';
 import { findPrices, type ParsedPrice } from '../priceText/findPrices';
 import { getPriceRole, hasSaleLabel } from '../priceText/getPriceRole';
-import { getProseLines, type SharedContent } from './splitSharedText';
+import { removePriceClauses } from './removePriceClauses';
+import { getLinesWithoutLinks, type SharedContent } from './splitSharedText';
 
 const KANA = /[\u3040-\u30ff]/;
 
+interface SharedPrice extends ParsedPrice {
+  /** True for "The $100 Startup" and "PlayStation 5 499,99 €", where the amount can be wrong. */
+  mayBePartOfName: boolean;
+}
+
 /** Finds the item's price in shared text: the one labelled as a sale price, or else the first. */
-export function findSharedPrice({ text = '', subject = '' }: SharedContent): ParsedPrice | null {
-  const lines = [text, subject].flatMap(getProseLines).map(normalizeNumericText);
-  const prose = lines.join('\n');
-  const prices = findPrices(prose).filter(match => getPriceRole(match, prose) === 'current');
+export function findSharedPrice({ text = '', subject = '' }: SharedContent): SharedPrice | null {
+  const lines = [text, subject].flatMap(getLinesWithoutLinks).map(normalizeNumericText);
+  const fullText = lines.join('\n');
+  const prices = findPrices(fullText).filter(match => getPriceRole(match, fullText) === 'current');
   const price =
-    prices.find(({ startIndex }) => hasSaleLabel(prose.slice(0, startIndex))) ?? prices[0];
+    prices.find(({ startIndex }) => hasSaleLabel(fullText.slice(0, startIndex))) ?? prices[0];
   if (price === undefined) {
     return null;
   }
-  const isJapaneseYen = price.candidateCurrencies.includes('JPY') && KANA.test(prose);
+  const { decimalAmount, candidateCurrencies } = price;
+  const isJapaneseYen = candidateCurrencies.includes('JPY') && KANA.test(fullText);
   return {
-    decimalAmount: price.decimalAmount,
-    candidateCurrencies: isJapaneseYen ? ['JPY'] : price.candidateCurrencies,
+    decimalAmount,
+    candidateCurrencies: isJapaneseYen ? ['JPY'] : candidateCurrencies,
+    mayBePartOfName: lines
+      .flatMap(line => findPrices(removePriceClauses(line)))
+      .some(remainingPrice => remainingPrice.decimalAmount === decimalAmount),
   };
 }

@@ -60,6 +60,11 @@ describe('title', () => {
   test.each([
     'Lamp for Kids (2 Pack) - Blue',
     '$50 Gift Card',
+    'The $100 Startup',
+    'Gift Card $100 - Email Delivery',
+    'The best lamps under $50',
+    'PlayStation 5 499,99 €',
+    'Lamp on Tripod',
     '.5 mm Pencil',
     'Serum 1.7fl.oz/50ml',
     'Men’s Check Shirt',
@@ -67,6 +72,38 @@ describe('title', () => {
     '<b>Lamp</b> &amp; {{shade}}',
   ])('keeps %p as it is', title => {
     expect(parseSharePayload({ text: `${title} ${LINK}` }).title).toBe(title);
+  });
+
+  test.each([
+    'Desk Lamp $39.99',
+    'Desk Lamp, £39',
+    'Desk Lamp 39,99 €',
+    'Desk Lamp ￥３，９００',
+    'Desk Lamp¥299',
+    'Desk Lamp 3,900円（税込）',
+    'Desk Lamp à 1 299 €',
+    'Desk Lamp for just $39!',
+    'Desk Lamp $19.99 - $29.99',
+    'Desk Lamp was $59 now $39',
+    'Desk Lamp $39 (was $59)',
+    'Desk Lamp $39 + Free Shipping',
+    '$39 · Desk Lamp',
+    'Only $39 | Desk Lamp',
+    'Price: $39.99\nDesk Lamp',
+  ])('has no price for %p', text => {
+    expect(parseSharePayload({ text: `${text} ${LINK}` }).title).toBe('Desk Lamp');
+  });
+
+  test.each([
+    'Check out this product I found on Light House! Desk Lamp',
+    'Hey! Check this out on Lighthouse: Desk Lamp',
+    'Thought you might like this: Desk Lamp',
+    'Desk Lamp $39 at The Light House',
+    'Desk Lamp. Lighthouse.com',
+  ])('has no phrase of the linked shop for %p', text => {
+    expect(parseSharePayload({ text, url: 'https://lighthouse.example/p' }).title).toBe(
+      'Desk Lamp',
+    );
   });
 
   test('is the subject without the shop when the text is only a link', () => {

@@ -5,7 +5,7 @@ import { collapseWhitespace } from '../text/collapseWhitespace';
 import { truncateText } from '../text/truncateText';
 import { findSharedPrice } from './findSharedPrice';
 import { findSharedTitle } from './findSharedTitle';
-import { findFirstLink, getProseLines, type SharedContent } from './splitSharedText';
+import { findFirstLink, getLinesWithoutLinks, type SharedContent } from './splitSharedText';
 
 interface ParsedSharePayload {
   url: string | null;
@@ -20,12 +20,13 @@ function findUrl({ text = '', subject = '', url = '' }: SharedContent): string |
 
 function findTitle({ text = '', subject = '' }: SharedContent, url: string | null): string {
   if (url === null) {
-    return collapseWhitespace(getProseLines(text.trim() || subject).join(' '));
+    return collapseWhitespace(getLinesWithoutLinks(text.trim() || subject).join(' '));
   }
   const shop = { hostname: getDisplayHost(url) };
   // Browsers put the page's title in the subject.
   return (
-    removeShopName(findSharedTitle(text), shop) || removeShopSuffix(findSharedTitle(subject), shop)
+    removeShopName(findSharedTitle(text, shop.hostname), shop) ||
+    removeShopSuffix(findSharedTitle(subject, shop.hostname), shop)
   );
 }
 

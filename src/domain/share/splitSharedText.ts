@@ -1,12 +1,14 @@
 import { find as findLinks } from 'linkifyjs';
 
 import { isWebUrl, MAX_URL_LENGTH } from '../link/parseLink';
+import { collapseWhitespace } from '../text/collapseWhitespace';
+import { removeInvisibleCharacters } from '../text/removeInvisibleCharacters';
 import type { SharePayload } from './sharePayload';
 
 export type SharedContent = Pick<SharePayload, 'text' | 'subject' | 'url'>;
 
 /** Only the start of a long text is searched, so that sharing a whole document cannot stall. */
-const MAX_PROSE_LENGTH = 2000;
+const MAX_TEXT_SEARCH_LENGTH = 2000;
 const MAX_LINK_SEARCH_LENGTH = 50_000;
 
 /** Apps append links to titles without a space. CJK punctuation ends a link. */
@@ -28,10 +30,11 @@ export function findFirstLink(text: string): string | null {
 }
 
 /** Returns the lines of `text` without its links. A link also ends a line. */
-export function getProseLines(text: string): string[] {
+export function getLinesWithoutLinks(text: string): string[] {
   return text
     .trimStart()
-    .slice(0, MAX_PROSE_LENGTH)
+    .slice(0, MAX_TEXT_SEARCH_LENGTH)
     .replace(LINK_CANDIDATES, candidate => (parseCandidate(candidate) ? '\n' : candidate))
-    .split(/[\r\n]+/);
+    .split(/[\r\n]+/)
+    .map(line => collapseWhitespace(removeInvisibleCharacters(line)));
 }

@@ -25,8 +25,10 @@ export function readObjects(value: unknown): JsonObject[] {
   return readValues(value).flatMap(readValues).slice(0, MAX_LIST_LENGTH).filter(isJsonObject);
 }
 
+/** JSON-LD can wrap a value in an object, to give it a language or a type. */
 export function readStrings(value: unknown): string[] {
   return readValues(value)
+    .map(item => (isJsonObject(item) ? item['@value'] : item))
     .filter(item => typeof item === 'string' || typeof item === 'number')
     .map(item => String(item).trim())
     .filter(text => text !== '');

@@ -1,5 +1,8 @@
 import { parseJson, readObjects, type JsonObject } from './json';
 
+/** Wix capitalizes these property names. */
+const CAPITALIZED_PROPERTY = /"(?:Offers|Availability)"(?=\s*:)/g;
+
 /** Removes what templates leave in: comment wrappers, raw line breaks and trailing commas. */
 function repairJson(script: string): string {
   const json = script.replace(/<!\[CDATA\[|\]\]>/g, '');
@@ -12,7 +15,8 @@ function repairJson(script: string): string {
 
 /** Returns the nodes that describe the page itself, without those nested in lists or reviews. */
 export function parseJsonLd(script: string): JsonObject[] {
-  return readObjects(parseJson(script) ?? parseJson(repairJson(script)))
+  const json = script.replace(CAPITALIZED_PROPERTY, name => name.toLowerCase());
+  return readObjects(parseJson(json) ?? parseJson(repairJson(json)))
     .flatMap(node => [node, ...readObjects(node['@graph'])])
     .flatMap(node => [node, ...readObjects(node.mainEntity ?? node.object)]);
 }

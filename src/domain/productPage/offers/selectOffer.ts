@@ -4,6 +4,8 @@ export interface OfferSelection {
   price: PriceCandidate;
   /** The prices of the offers that the URL leaves open, `price` included. */
   possiblePrices: PriceCandidate[];
+  /** The prices of the variants that the URL rules out. */
+  unselectedPrices: PriceCandidate[];
   isVariantSelected: boolean;
   offerCount: number;
   imageAddress?: string;
@@ -31,10 +33,12 @@ export function selectOffer(offers: Offer[]): OfferSelection | null {
     return null;
   }
   const hasOnePrice = comparablePrices.every(price => hasSameAmount(price, lowestPrice));
-  const isVariantSelected = selectedOffers.length < offers.length;
+  const unselectedOffers = offers.filter(offer => offer.selectionScore < maxScore);
+  const isVariantSelected = unselectedOffers.length > 0;
   return {
     price: isInStock && hasOnePrice ? lowestPrice : withLowConfidence(lowestPrice),
     possiblePrices,
+    unselectedPrices: unselectedOffers.flatMap(offer => offer.price ?? []),
     isVariantSelected,
     offerCount: offers.length,
     imageAddress: isVariantSelected ? selectedOffers[0]?.imageAddress : undefined,

@@ -45,3 +45,12 @@ test.each([
     confidence,
   });
 });
+
+test('keeps the selected variant when the displayed one is reduced from the same price', async () => {
+  const html = `${VARIANTS}${HEADING}<p class="price"><s>$59.00</s> $39.00</p>`;
+
+  expect(await extractPrice(html, `${PRODUCT_URL}?variant=2`)).toMatchObject({
+    decimalAmount: '59.00',
+    confidence: 'high',
+  });
+});

@@ -65,7 +65,7 @@ function isOverriddenOnPage(statedPrice: ParsedPrice, visible: VisiblePrice): bo
  * running sale; the visible price then replaces it, with low confidence.
  */
 export function reconcilePrices(selection: OfferSelection, visible: VisiblePrice): PriceCandidate {
-  const { price, possiblePrices, isVariantSelected } = selection;
+  const { price, possiblePrices, unselectedPrices, isVariantSelected } = selection;
   if (hasSameAmount(price, visible.price)) {
     return price;
   }
@@ -74,8 +74,11 @@ export function reconcilePrices(selection: OfferSelection, visible: VisiblePrice
     return withLowConfidence(displayedOffer);
   }
   // Many shops render the default variant and switch to the selected one by script.
+  const isOtherVariantDisplayed = unselectedPrices.some(other =>
+    hasSameAmount(other, visible.price),
+  );
   const isContradicted =
-    isDisplayedAsFormer(price, visible) ||
+    (!isOtherVariantDisplayed && isDisplayedAsFormer(price, visible)) ||
     (!isVariantSelected && isOverriddenOnPage(price, visible));
   return isContradicted && canShareCurrency(price, visible.price)
     ? withLowConfidence(visible.price)

@@ -26,6 +26,8 @@ test.each([
 
 test.each([
   ['an array', [{ '@type': 'WebSite' }, buildProduct()]],
+  ['a node with capitalized properties', { '@type': 'Product', Offers: buildOffer('39.00') }],
+  ['a node with value objects', buildProduct({ offers: buildOffer({ '@value': '39.00' }) })],
   ['a graph', { '@graph': [{ '@type': 'WebSite' }, buildProduct()] }],
   ['the main entity of a page', { '@type': 'ItemPage', mainEntity: buildProduct() }],
   ['a node with several types', buildProduct({ '@type': ['Thing', 'https://schema.org/Product'] })],
