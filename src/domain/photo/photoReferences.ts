@@ -15,15 +15,21 @@ export function collectImagePaths({ holds, drafts }: AppData): Set<string> {
   return imagePaths;
 }
 
-/** Gives a saved hold the image that finished loading after Save, unless it has a newer one. */
-export function attachLatePhoto(
+/** Sets a photo that finished loading after Save. */
+export function setHoldPhoto(data: AppData, holdId: string, imagePath: string): DataChange {
+  const hold = findById(data.holds, holdId);
+  return hold === null
+    ? createFailure('notFound')
+    : createSuccess({ ...data, holds: upsertById(data.holds, { ...hold, imagePath }) });
+}
+
+/** Like `setHoldPhoto`, but keeps a photo that the hold has gained since `savedDraft` was saved. */
+export function setAutofillPhoto(
   data: AppData,
   savedDraft: HoldDraft,
   imagePath: string,
 ): DataChange {
-  const hold = findById(data.holds, savedDraft.id);
-  if (hold === null || hold.imagePath !== savedDraft.imagePath) {
-    return createFailure('notFound');
-  }
-  return createSuccess({ ...data, holds: upsertById(data.holds, { ...hold, imagePath }) });
+  return findById(data.holds, savedDraft.id)?.imagePath === savedDraft.imagePath
+    ? setHoldPhoto(data, savedDraft.id, imagePath)
+    : createFailure('invalidStatus');
 }

@@ -106,6 +106,18 @@ test('attaches a photo that is still being scaled at Save, instead of the pageâ€
   expectOnlyHoldPhoto(form, LOCAL_URI);
 });
 
+test('keeps a photo that is still being scaled when the pageâ€™s image reaches the hold', async () => {
+  const form = await startSlowRequest('photoStorage', 'downloadPhoto');
+  const finishScaling = suspendNextCall(form.services.photoStorage, 'savePhoto');
+  form.editor.addPhoto(LOCAL_URI);
+  await form.saveDraft();
+
+  await form.finishRequest();
+  await finishScaling();
+
+  expectOnlyHoldPhoto(form, LOCAL_URI);
+});
+
 test('deletes the image of a link that was replaced', async () => {
   const form = await openDraftEditor();
 

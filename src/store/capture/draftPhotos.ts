@@ -5,7 +5,7 @@ import {
 } from '../../domain/draft/changeDraft';
 import { isPublicUrl } from '../../domain/link/isPublicUrl';
 import { parseLink, upgradeToHttps } from '../../domain/link/parseLink';
-import { attachLatePhoto } from '../../domain/photo/photoReferences';
+import { setAutofillPhoto, setHoldPhoto } from '../../domain/photo/photoReferences';
 import { ignoreError } from '../../libs/utils/ignoreError';
 import { deleteUnlessReferenced } from '../photoCleanup';
 import type { StoreContext } from '../storeContext';
@@ -21,7 +21,7 @@ export async function addLocalPhoto(
   const imagePath = await context.services.photoStorage.savePhoto(sourceUri).catch(() => null);
   draftState.setState({ photoStatus: imagePath === null ? 'failed' : 'idle' });
   if (imagePath !== null) {
-    await attachPhoto(context, draftState, imagePath, applyUserValues);
+    await attachPhoto(context, draftState, imagePath, 'user');
   }
 }
 
@@ -46,7 +46,7 @@ export async function addPagePhoto(
     return;
   }
   if (isPhotoNeeded()) {
-    await attachPhoto(context, draftState, imagePath, applyAutofillValues);
+    await attachPhoto(context, draftState, imagePath, 'page');
   } else {
     await photoStorage.deletePhoto(imagePath).catch(ignoreError);
   }
@@ -56,13 +56,20 @@ async function attachPhoto(
   context: StoreContext,
   draftState: DraftState,
   imagePath: string,
-  applyValues: typeof applyUserValues,
+  source: 'user' | 'page',
 ): Promise<void> {
   const lifecycle = await draftState.waitUntilSettled();
   if (lifecycle === 'saved') {
     const draft = draftState.getDraft();
-    await context.updateData(data => attachLatePhoto(data, draft, imagePath)).catch(ignoreError);
+    await context
+      .updateData(data =>
+        source === 'user'
+          ? setHoldPhoto(data, draft.id, imagePath)
+          : setAutofillPhoto(data, draft, imagePath),
+      )
+      .catch(ignoreError);
   } else {
+    const applyValues = source === 'user' ? applyUserValues : applyAutofillValues;
     await draftState.changeDraft(draft => applyValues(draft, { imagePath }));
   }
   if (draftState.getDraft().imagePath !== imagePath) {
