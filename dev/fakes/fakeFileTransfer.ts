@@ -1,10 +1,13 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import type { ArchiveEntry, FileTransfer } from '../../src/services/fileTransfer.service';
+import {
+  ZIP_SIGNATURE,
+  type ArchiveEntry,
+  type FileTransfer,
+} from '../../src/services/fileTransfer.service';
 import type { FakeFileHost } from './fakeFileHost';
 
 const TRANSFER_DIRECTORY_URI = 'file:///transfer';
 const EXTRACTION_DIRECTORY_NAME = 'extracted';
-const ZIP_SIGNATURE = 'PK\x03\x04';
 
 export interface FakeFileTransfer extends FileTransfer {
   /** Contents by decoded URI. */

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../../src/services/keyValueStorage.service';
 import type { FakeDevice } from './fakeDevice';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   entries: Record<string, string>;
 }
 

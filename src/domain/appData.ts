@@ -14,11 +14,11 @@ export interface AppData {
   settings: Settings;
 }
 
-export type Refusal =
+export type DataChangeError =
   'holdLimit' | 'goalLimit' | 'extensionLimit' | 'plusRequired' | 'notFound' | 'invalidStatus';
 
 /** The data after a rule was applied, or the reason why the rule refused. */
-export type DataChange = Result<AppData, Refusal>;
+export type DataChange = Result<AppData, DataChangeError>;
 
 export function createEmptyData(localeCurrency: string | null): AppData {
   return {

@@ -13,8 +13,11 @@ test('upsertById appends a record with a new id', () => {
   expect(upsertById(ITEMS, { id: 'c', value: 3 })).toEqual([...ITEMS, { id: 'c', value: 3 }]);
 });
 
-test('removeById returns the same array unless it removes a record', () => {
+test('removeById removes the record with that id', () => {
   expect(removeById(ITEMS, 'a')).toEqual([ITEMS[1]]);
+});
+
+test('removeById returns the same array for an unknown id', () => {
   expect(removeById(ITEMS, 'c')).toBe(ITEMS);
 });
 

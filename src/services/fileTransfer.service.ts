@@ -1,7 +1,11 @@
+/** The limit of an archive itself and of its uncompressed content. */
+export const MAX_ARCHIVE_BYTES = 2 * 1024 ** 3;
+export const ZIP_SIGNATURE = 'PK\x03\x04';
+
 export interface PickedFile {
   uri: string;
   sizeBytes: number;
-  /** True when the content starts with the zip signature, whatever the file's name. */
+  /** True when the content starts with `ZIP_SIGNATURE`, whatever the file's name. */
   isArchive: boolean;
 }
 

@@ -1,9 +1,6 @@
 import { createFailure, createSuccess, type Result } from '../domain/result';
-import type { ArchiveEntry } from '../services/fileTransfer.service';
+import { MAX_ARCHIVE_BYTES, type ArchiveEntry } from '../services/fileTransfer.service';
 import { MAX_JSON_BYTES } from './exportFormat';
-
-/** The limit of the archive itself and of what it unpacks to. */
-export const MAX_ARCHIVE_BYTES = 2 * 1024 ** 3;
 
 /** An upper bound for the headers and the deflate framing that a zip adds to each photo. */
 const ENTRY_OVERHEAD_BYTES = 1024;

@@ -55,7 +55,7 @@ export function serializeRawData(entries: Record<string, string | null>): string
   return JSON.stringify({ format: RAW_DATA_FORMAT, entries });
 }
 
-/** Validates all of `text`, drops unknown fields, and reports the first fault. */
+/** Validates all of `text`, drops unknown fields, and reports the first error. */
 export function parseExport(text: string): Result<ExportedData, ExportParseError> {
   const json = parseJson(text);
   if (!json.ok) {

@@ -1,12 +1,11 @@
 import type { ExportedData } from '../domain/import/exportedData';
 import { createFailure, createSuccess, type Result } from '../domain/result';
-import type { FileTransfer, PickedFile } from '../services/fileTransfer.service';
 import {
-  findArchiveLayout,
   MAX_ARCHIVE_BYTES,
-  type ArchiveError,
-  type ArchiveLayout,
-} from './exportArchive';
+  type FileTransfer,
+  type PickedFile,
+} from '../services/fileTransfer.service';
+import { findArchiveLayout, type ArchiveError, type ArchiveLayout } from './exportArchive';
 import { MAX_JSON_BYTES, parseExport, type ExportParseError } from './exportFormat';
 
 export type ImportError = ExportParseError | { code: ArchiveError };

@@ -8,7 +8,7 @@ const COLLECTION_NAMES = ['holds', 'pricePoints', 'goals', 'drafts', 'settings']
 
 export type LoadError = 'unreadable' | 'newerVersion';
 
-export interface Repository {
+interface Repository {
   /** The value is null on the first run. */
   loadData(): Promise<Result<AppData | null, LoadError>>;
   /** Atomically writes the collections that differ from those last loaded or saved. */

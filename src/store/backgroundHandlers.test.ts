@@ -13,39 +13,41 @@ describe('the "Skip it" action in a process with an unloaded store', () => {
   async function deliverReminder() {
     const goal = buildGoal();
     const holds = [buildHold({ id: 'lamp', goalId: goal.id })];
-    const phone = await createTestEnvironment({ holds, goals: [goal] });
-    const { store, controls } = phone.startProcess();
+    const environment = await createTestEnvironment({ holds, goals: [goal] });
+    const { store, controls } = environment.startProcess();
     await store.loadData();
     await store.synchronizeChanges();
     controls.advanceClock(72 * HOUR_MS);
-    const [reminder] = phone.device.getState().deliveredNotifications;
+    const [reminder] = environment.device.getState().deliveredNotifications;
     const pressSkipAction = (notification = reminder) =>
-      phone.startProcess().services.notifier.pressSkipAction(notification);
-    return { ...phone, actions: store.actions, controls, pressSkipAction };
+      environment.startProcess().services.notifier.pressSkipAction(notification);
+    return { ...environment, actions: store.actions, controls, pressSkipAction };
   }
 
   test('stores the skip of a hold that is stored as waiting, and credits its goal', async () => {
-    const phone = await deliverReminder();
-    expect((await readStoredData(phone)).holds).toMatchObject([{ status: 'waiting' }]);
+    const environment = await deliverReminder();
+    expect((await readStoredData(environment)).holds).toMatchObject([{ status: 'waiting' }]);
 
-    await phone.pressSkipAction();
+    await environment.pressSkipAction();
 
-    expect(await readStoredData(phone)).toMatchObject({
+    expect(await readStoredData(environment)).toMatchObject({
       holds: [{ status: 'skipped', decidedAt: NOW_MS + 72 * HOUR_MS }],
       goals: [{ creditedMinor: 3900 }],
     });
   });
 
   test('updates the widget and removes the notification before it resolves', async () => {
-    const phone = await deliverReminder();
-    const { services } = phone.startProcess();
+    const environment = await deliverReminder();
+    const { services } = environment.startProcess();
     const { writeSnapshot } = services.widget;
     services.widget.writeSnapshot = snapshot =>
       new Promise(resolve => setImmediate(resolve)).then(() => writeSnapshot(snapshot));
 
-    await services.notifier.pressSkipAction(phone.device.getState().deliveredNotifications[0]);
+    await services.notifier.pressSkipAction(
+      environment.device.getState().deliveredNotifications[0],
+    );
 
-    expect(phone.device.getState()).toMatchObject({
+    expect(environment.device.getState()).toMatchObject({
       widgetSnapshot: { savedTotalText: '$39.00', readyCount: 0 },
       deliveredNotifications: [],
     });
@@ -57,48 +59,48 @@ describe('the "Skip it" action in a process with an unloaded store', () => {
     ['extendHold', []],
     ['deleteHold', []],
   ])('does nothing 72 hours after %s %j', async (name, parameters) => {
-    const phone = await deliverReminder();
-    await phone.actions[name]('lamp', ...parameters);
-    const expectedData = await readStoredData(phone);
-    phone.controls.advanceClock(72 * HOUR_MS);
+    const environment = await deliverReminder();
+    await environment.actions[name]('lamp', ...parameters);
+    const expectedData = await readStoredData(environment);
+    environment.controls.advanceClock(72 * HOUR_MS);
 
-    await phone.pressSkipAction();
+    await environment.pressSkipAction();
 
-    expect(await readStoredData(phone)).toEqual(expectedData);
+    expect(await readStoredData(environment)).toEqual(expectedData);
   });
 
   test('does nothing when the clock was set back into the cooldown', async () => {
-    const phone = await deliverReminder();
-    phone.controls.advanceClock(-HOUR_MS);
+    const environment = await deliverReminder();
+    environment.controls.advanceClock(-HOUR_MS);
 
-    await phone.pressSkipAction();
+    await environment.pressSkipAction();
 
-    expect((await readStoredData(phone)).holds).toMatchObject([{ status: 'waiting' }]);
+    expect((await readStoredData(environment)).holds).toMatchObject([{ status: 'waiting' }]);
   });
 
   test('does not overwrite unreadable data', async () => {
-    const phone = await deliverReminder();
-    await phone.storage.setMany({ 'goals.0': '[{' });
-    const expectedEntries = { ...phone.storage.entries };
+    const environment = await deliverReminder();
+    await environment.storage.setMany({ 'goals.0': '[{' });
+    const expectedEntries = { ...environment.storage.entries };
 
-    await phone.pressSkipAction();
+    await environment.pressSkipAction();
 
-    expect(phone.storage.entries).toEqual(expectedEntries);
+    expect(environment.storage.entries).toEqual(expectedEntries);
   });
 
   test('reports a failed write in a notification whose action retries it', async () => {
-    const phone = await deliverReminder();
-    phone.device.setState({ storageFault: 'write' });
+    const environment = await deliverReminder();
+    environment.device.setState({ storageFault: 'write' });
 
-    await phone.pressSkipAction();
-    const { deliveredNotifications } = phone.device.getState();
+    await environment.pressSkipAction();
+    const { deliveredNotifications } = environment.device.getState();
     expect(deliveredNotifications).toMatchObject([
       { kind: 'cooldownEnd', title: 'Desk lamp', body: expect.stringMatching(/^Couldn’t save/) },
     ]);
 
-    phone.device.setState({ storageFault: 'none' });
-    await phone.pressSkipAction(deliveredNotifications[0]);
-    expect((await readStoredData(phone)).holds).toMatchObject([{ status: 'skipped' }]);
+    environment.device.setState({ storageFault: 'none' });
+    await environment.pressSkipAction(deliveredNotifications[0]);
+    expect((await readStoredData(environment)).holds).toMatchObject([{ status: 'skipped' }]);
   });
 });
 
@@ -171,7 +173,7 @@ describe('the background task with no UI', () => {
 
   test.each([
     ['slow pages', {}],
-    ['slow pages and a store that never answers', { billingOutcome: 'noResponse' }],
+    ['slow pages and a store that never responds', { billingOutcome: 'noResponse' }],
   ])('with %s, stores every check that it starts within 30 seconds', async (_name, overrides) => {
     const networkDelayMs = 10 * SECOND_MS;
     const app = await startProcess(buildPriceDropOptions(40, { networkDelayMs, ...overrides }));

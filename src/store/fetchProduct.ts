@@ -15,7 +15,7 @@ export async function fetchProduct(
   }
   const page = await pageFetcher.fetchPage(upgradeToHttps(url));
   if (!page.ok) {
-    // A connection that dropped during the request is no fault of the page.
+    // Losing connectivity during the request is not counted as a page failure.
     return createFailure((await connectivity.isOnline()) ? 'unreadable' : 'offline');
   }
   return createSuccess(await extractProduct(page.value.html, page.value.url));

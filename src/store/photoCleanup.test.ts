@@ -17,14 +17,17 @@ test('a load deletes unreferenced photos', async () => {
 test.each([
   ['deleteHold', ['lamp']],
   ['editHold', ['lamp', buildHoldInput({ imagePath: null })]],
-])('%s deletes the dropped photo, but not one that awaits its commit', async (name, parameters) => {
-  const { actions, services } = await createLoadedStore(OPTIONS);
-  const uncommittedPath = await services.photoStorage.savePhoto('file:///new.jpg');
+])(
+  '%s deletes the orphaned photo, but not one that awaits its commit',
+  async (name, parameters) => {
+    const { actions, services } = await createLoadedStore(OPTIONS);
+    const uncommittedPath = await services.photoStorage.savePhoto('file:///new.jpg');
 
-  await actions[name](...parameters);
+    await actions[name](...parameters);
 
-  expect(await services.photoStorage.listPhotos()).toEqual([uncommittedPath]);
-});
+    expect(await services.photoStorage.listPhotos()).toEqual([uncommittedPath]);
+  },
+);
 
 test('a photo that cannot be deleted fails no action, and is deleted by the next load', async () => {
   const { actions, services, restart } = await createLoadedStore(OPTIONS);

@@ -10,7 +10,7 @@ export async function deleteUnreferencedPhotos(
   await deleteUnlessReferenced(photoStorage, storedPaths, data);
 }
 
-export async function deleteDroppedPhotos(
+export async function deleteOrphanedPhotos(
   photoStorage: PhotoStorage,
   previousData: AppData,
   data: AppData,

@@ -3,7 +3,7 @@ import { ignoreError } from '../libs/utils/ignoreError';
 import { withTimeout } from '../libs/utils/withTimeout';
 import type { AppStore } from './appStore';
 
-/** After this timeout, as after a failure, price checks go ahead under the cached tier. */
+/** After this timeout, as after a failure, price checks run with the cached tier. */
 const ENTITLEMENT_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** The entitlement is checked first, because price checks stop when it has expired. */

@@ -10,7 +10,7 @@ const PHOTOS = { 'lamp.jpg': 'file:///lamp.jpg' };
 
 describe('before a successful load', () => {
   /** The phone has a photo, a reminder and a widget snapshot that empty data would remove. */
-  async function createUsedPhone() {
+  async function createPopulatedEnvironment() {
     const environment = await createTestEnvironment({
       holds: [buildHold({ imagePath: 'lamp.jpg' })],
       device: { photoUrisByPath: PHOTOS },
@@ -25,7 +25,7 @@ describe('before a successful load', () => {
     ['unreadable', { 'holds.0': '[{' }],
     ['newerVersion', { 'schemaVersion.0': '999' }],
   ])('nothing is written or synchronized while the status is %s', async (loadStatus, entries) => {
-    const { startProcess, storage, device } = await createUsedPhone();
+    const { startProcess, storage, device } = await createPopulatedEnvironment();
     await storage.setMany(entries);
     const [expectedEntries, expectedDeviceState] = [{ ...storage.entries }, device.getState()];
     const { store } = startProcess();
@@ -53,7 +53,7 @@ describe('before a successful load', () => {
   });
 
   test('an update that is requested during the load applies to the loaded data', async () => {
-    const { store } = (await createUsedPhone()).startProcess();
+    const { store } = (await createPopulatedEnvironment()).startProcess();
 
     await Promise.all([store.loadData(), store.actions.createHold('id', buildHoldInput())]);
 

@@ -7,7 +7,7 @@ import { createSuccess } from '../domain/result';
 import type { Services } from '../services/services';
 import { createRepository } from '../storage/repository';
 import { createInitialState, type AppState } from './appState';
-import { deleteDroppedPhotos, deleteUnreferencedPhotos } from './photoCleanup';
+import { deleteOrphanedPhotos, deleteUnreferencedPhotos } from './photoCleanup';
 import { validateChangedRecords } from './validateChangedRecords';
 
 interface UpdateOptions {
@@ -15,7 +15,7 @@ interface UpdateOptions {
   isValidated?: boolean;
 }
 
-/** What actions are built on. Its asynchronous methods run one at a time, in call order. */
+/** The dependencies of actions. The asynchronous methods run one at a time, in call order. */
 export interface StoreContext {
   services: Services;
   state: StoreApi<AppState>;
@@ -74,7 +74,7 @@ export function createStoreContext(services: Services): StoreContext {
     }
     await repository.saveData(data);
     state.setState({ loadStatus: 'loaded', data });
-    await deleteDroppedPhotos(photoStorage, previousData, data);
+    await deleteOrphanedPhotos(photoStorage, previousData, data);
   }
 
   return {

@@ -61,7 +61,7 @@ test('a full run requests only the page and the image of a hold', async () => {
 });
 
 describe('delete all', () => {
-  async function createUsedApp() {
+  async function createPopulatedApp() {
     const { schemaVersion, ...data } = storedFixture;
     const app = await createLoadedStore({
       ...data,
@@ -89,7 +89,7 @@ describe('delete all', () => {
     ['browser data', ({ device }) => device.getState().hasBrowserData],
     ['stored text', ({ storage }) => /lamp|Lisbon|satchel/.test(JSON.stringify(storage.entries))],
   ])('removes %s', async (_, getRemainder) => {
-    const app = await createUsedApp();
+    const app = await createPopulatedApp();
     expect(getRemainder(app)).toBeTruthy();
 
     await deleteAllData(app.store);
@@ -98,7 +98,7 @@ describe('delete all', () => {
   });
 
   test('leaves the data of a fresh install, with the cached entitlement', async () => {
-    const app = await createUsedApp();
+    const app = await createPopulatedApp();
 
     await deleteAllData(app.store);
 

@@ -5,7 +5,7 @@ import exportFixture from '../fixtures/exportV1.json';
 
 // The content of a file on the simulated phone is a string with one character per byte.
 
-export function encodeText(text: string) {
+function encodeText(text: string) {
   return strFromU8(strToU8(text), true);
 }
 

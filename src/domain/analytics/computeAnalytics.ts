@@ -14,7 +14,7 @@ import {
 import { buildSavingsSeries, type SavingsSeries } from './savingsSeries';
 import { listTopCategories, type CategoryTotal } from './topCategories';
 
-export interface AnalyticsQuery {
+interface AnalyticsQuery {
   unit: PeriodUnit;
   /** When it has no decision, the currency with the most decisions is used. */
   preferredCurrency: string;

@@ -1,6 +1,6 @@
 import type { DecidedHold, Decision } from '../hold/hold';
 import { isSkippedHold } from '../hold/holdStatus';
-import { sumPrices } from './sumPrices';
+import { sumPrices } from '../hold/sumPrices';
 
 export interface HoldTotal {
   holdCount: number;

@@ -1,6 +1,6 @@
 import type { DecidedHold } from '../hold/hold';
 import { getPeriodStart, listPeriods, type PeriodOptions, type TimeRange } from './periods';
-import { sumPrices } from './sumPrices';
+import { sumPrices } from '../hold/sumPrices';
 
 export const SERIES_MODES = ['perPeriod', 'runningTotal'] as const;
 export type SeriesMode = (typeof SERIES_MODES)[number];

@@ -8,7 +8,7 @@ function validateValues(values) {
   return validateDraft(buildDraft({ title: 'Desk lamp', priceText: '39', ...values }), 'en-US');
 }
 
-test('gives untidy input the same result as clean input', () => {
+test('normalizes whitespace and price notation', () => {
   const values = { title: ' Desk\n lamp ', priceText: ' $39,00', urlText: ' ', note: '\n' };
 
   expect(validateValues(values)).toEqual({ ok: true, value: buildHoldInput() });

@@ -1,5 +1,6 @@
 import type { DecidedHold, Hold } from '../hold/hold';
 import { isActiveHold, isSkippedHold } from '../hold/holdStatus';
+import { sumPrices } from '../hold/sumPrices';
 import type { Goal } from './goal';
 
 /** Amounts are never converted, so a skip counts toward a goal only in the goal's currency. */
@@ -27,7 +28,7 @@ export function getPotentialCredit(
   const activeHolds = holds.filter(hold => isCreditableHold(goal, hold) && isActiveHold(hold));
   return {
     holdCount: activeHolds.length,
-    amountMinor: activeHolds.reduce((totalMinor, hold) => totalMinor + hold.price, 0),
+    amountMinor: sumPrices(activeHolds),
   };
 }
 

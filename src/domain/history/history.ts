@@ -1,3 +1,4 @@
+import { isInRange, type TimeRange } from '../analytics/periods';
 import { getAnalyticsCategory, type AnalyticsCategory } from '../hold/analyticsCategory';
 import type { DecidedHold, Decision, Hold } from '../hold/hold';
 import { isDecidedHold } from '../hold/holdStatus';
@@ -9,12 +10,10 @@ export interface HistoryDay {
   holds: DecidedHold[];
 }
 
-/** The skips behind one category row of Analytics. `endMs` is exclusive. */
-export interface CategoryFilter {
+/** The skips behind one category row of Analytics. */
+export interface CategoryFilter extends TimeRange {
   category: AnalyticsCategory;
   currency: string;
-  startMs: number;
-  endMs: number;
 }
 
 export interface HistoryFilter {
@@ -56,8 +55,7 @@ export function filterHistory(days: HistoryDay[], filter: HistoryFilter): Histor
 function matchesCategoryFilter(hold: DecidedHold, filter: CategoryFilter): boolean {
   return (
     hold.currency === filter.currency &&
-    hold.decidedAt >= filter.startMs &&
-    hold.decidedAt < filter.endMs &&
+    isInRange(hold.decidedAt, filter) &&
     getAnalyticsCategory(hold) === filter.category
   );
 }

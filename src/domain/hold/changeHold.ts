@@ -1,4 +1,4 @@
-import type { AppData, DataChange, Refusal } from '../appData';
+import type { AppData, DataChange, DataChangeError } from '../appData';
 import { applyUserChange, findById, upsertById } from '../records';
 import { createFailure, createSuccess, type Result } from '../result';
 import type { Hold } from './hold';
@@ -8,7 +8,7 @@ export function changeHold(
   data: AppData,
   holdId: string,
   nowMs: number,
-  getChanges: (hold: Hold) => Result<Partial<Hold>, Refusal>,
+  getChanges: (hold: Hold) => Result<Partial<Hold>, DataChangeError>,
 ): DataChange {
   const hold = findById(data.holds, holdId);
   if (hold === null) {

@@ -2,8 +2,8 @@ import { HOUR_MS } from '../time/duration';
 import type { Hold } from './hold';
 
 export const DEFAULT_COOLDOWN_HOURS = 72;
-export const MIN_COOLDOWN_HOURS = 1;
-export const MAX_COOLDOWN_HOURS = 720;
+const MIN_COOLDOWN_HOURS = 1;
+const MAX_COOLDOWN_HOURS = 720;
 
 type Cooldown = Pick<Hold, 'cooldownHours' | 'cooldownStartedAt' | 'endsAt' | 'notificationId'>;
 

@@ -2,7 +2,7 @@ import { normalizeNumericText } from '../money/normalizeNumericText';
 import { HOURS_PER_DAY } from '../time/duration';
 import { DEFAULT_COOLDOWN_HOURS, isValidCooldown } from './cooldown';
 
-export interface CooldownInput {
+interface CooldownInput {
   text: string;
   unit: 'hours' | 'days';
 }

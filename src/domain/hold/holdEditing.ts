@@ -53,7 +53,7 @@ export function editHold(data: AppData, id: string, input: HoldInput, nowMs: num
   const hasNewCooldown =
     cooldownHours !== hold.cooldownHours && canEditCooldown(hold, data.settings);
   const hasNewPriceSource = input.url !== hold.url || input.currency !== hold.currency;
-  const hasKeptLink = hold.url !== null && input.url !== null;
+  const isLinkedBeforeAndAfter = hold.url !== null && input.url !== null;
   const { pricePoints } = hasNewPriceSource ? deletePricePoints(data, id) : data;
   const drafts = removeById(data.drafts, id);
 
@@ -62,7 +62,9 @@ export function editHold(data: AppData, id: string, input: HoldInput, nowMs: num
       ...fields,
       ...(hasNewCooldown && createCooldown(id, cooldownHours, nowMs, hold.cooldownStartedAt)),
       ...(hasNewPriceSource && INITIAL_PRICE_CHECK_FIELDS),
-      priceAlertOn: hasKeptLink ? hold.priceAlertOn : shouldStartPriceAlert(input, data.settings),
+      priceAlertOn: isLinkedBeforeAndAfter
+        ? hold.priceAlertOn
+        : shouldStartPriceAlert(input, data.settings),
     }),
   );
 }

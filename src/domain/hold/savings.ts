@@ -2,7 +2,7 @@ import type { Money } from '../money/currency';
 import type { Hold } from './hold';
 import { isSkippedHold } from './holdStatus';
 
-export interface SavingsOverview {
+interface SavingsOverview {
   totalMinor: number;
   monthMinor: number;
   otherTotals: Money[];

@@ -3,7 +3,7 @@ import type { Hold } from './hold';
 
 const MINUTES_PER_HOUR = 60;
 
-export interface WorkTime {
+interface WorkTime {
   count: number;
   unit: 'minutes' | 'hours';
 }

@@ -36,6 +36,11 @@ test('prefers an active hold to a skipped one', () => {
   ];
 
   expect(findHoldWithLink([activeHold, skippedHold], PAGE_URL)).toBe(activeHold);
+});
+
+test('finds a skipped hold', () => {
+  const skippedHold = buildSkippedHold({ url: PAGE_URL });
+
   expect(findHoldWithLink([skippedHold], PAGE_URL)).toBe(skippedHold);
 });
 

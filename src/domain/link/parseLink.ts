@@ -11,9 +11,9 @@ export function isWebUrl(url: string): boolean {
   return WEB_SCHEME.test(url);
 }
 
-export function parseUrl(url: string): URL | null {
+export function parseUrl(url: string, baseUrl?: string): URL | null {
   try {
-    return new URL(url);
+    return new URL(url, baseUrl);
   } catch {
     return null;
   }

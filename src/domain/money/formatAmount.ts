@@ -4,7 +4,7 @@ import { convertDigitsToAscii } from './normalizeNumericText';
 import { getCurrencyFormat, getDecimalSeparator } from './numberFormats';
 
 /** The four parts, concatenated in this order, are the formatted amount. */
-export interface AmountParts {
+interface AmountParts {
   /** The currency symbol in locales that put it first. */
   prefix: string;
   integer: string;

@@ -16,8 +16,7 @@ export type PriceInputError =
   | 'ambiguousSeparator'
   | 'currencyMismatch';
 
-export type PriceInputResult =
-  { ok: true; amountMinor: number } | { ok: false; error: PriceInputError };
+type PriceInputResult = { ok: true; amountMinor: number } | { ok: false; error: PriceInputError };
 
 const MAX_INPUT_LENGTH = 64;
 

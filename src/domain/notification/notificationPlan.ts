@@ -9,7 +9,7 @@ const MAX_SCHEDULED_REMINDERS = 50;
 export const QUIET_HOURS_START = 22;
 export const QUIET_HOURS_END = 8;
 
-export interface NotificationPlan {
+interface NotificationPlan {
   holdsToSchedule: Hold[];
   /** Every other scheduled or delivered notification is stale. */
   validScheduledIds: Set<string>;
@@ -34,12 +34,12 @@ export function planNotifications(
   const holdsWithReminder = settings.notifyOnEnd ? activeHolds : [];
   const readyIds = listHoldsByStatus(holdsWithReminder, 'ready').map(getReminderId);
   // An inexact alarm can be late, so a ready hold keeps its pending reminder.
-  const lateIds = readyIds.filter(id => scheduledIds.includes(id));
-  const availableCount = Math.max(0, MAX_SCHEDULED_REMINDERS - lateIds.length);
+  const overdueIds = readyIds.filter(id => scheduledIds.includes(id));
+  const availableCount = Math.max(0, MAX_SCHEDULED_REMINDERS - overdueIds.length);
   const holdsToSchedule = listHoldsByStatus(holdsWithReminder, 'waiting').slice(0, availableCount);
   return {
     holdsToSchedule,
-    validScheduledIds: new Set([...lateIds, ...holdsToSchedule.map(getReminderId)]),
+    validScheduledIds: new Set([...overdueIds, ...holdsToSchedule.map(getReminderId)]),
     validDeliveredIds: new Set([...readyIds, ...activeHolds.map(getPriceDropNotificationId)]),
   };
 }

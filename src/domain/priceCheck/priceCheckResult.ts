@@ -10,7 +10,7 @@ import type { PricePoint } from './pricePoint';
 const MIN_DROP_PERCENT = 1;
 const UNREADABLE_FAILURE_COUNT = 3;
 
-export interface PriceCheckResult {
+interface PriceCheckResult {
   /** The hold as it was when the check started. */
   checkedHold: Hold;
   /** Null when the page gave no usable price. */

@@ -30,7 +30,7 @@ describe('a long page', () => {
     expect(requestIdleCallback.mock.calls.length).toBeGreaterThan(8);
   });
 
-  test('stops early once structured data settles the product', async () => {
+  test('stops early once the structured data is complete', async () => {
     expect(await extractAmount(COMPLETE_PRODUCT + HEADING + LONG_CONTENT)).toBe('39.00');
     expect(requestIdleCallback.mock.calls.length).toBeLessThan(4);
   });

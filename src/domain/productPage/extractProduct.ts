@@ -2,7 +2,7 @@ import { parseUrl } from '../link/parseLink';
 import type { PageDocument } from './document/pageDocument';
 import { parseDocument } from './document/parseDocument';
 import { isChallengePage } from './isChallengePage';
-import { isProductSettled } from './isProductSettled';
+import { hasCompleteProductData } from './hasCompleteProductData';
 import { selectPrice } from './price/selectPrice';
 import { selectStructuredOffer } from './price/selectStructuredOffer';
 import { selectImageUrl } from './selectImageUrl';
@@ -15,7 +15,7 @@ import { selectTitle } from './title/selectTitle';
 export interface ExtractedPrice {
   /** A string such as `"1299.00"`, with as many decimals as the page gives. */
   decimalAmount: string;
-  /** Null if the page does not settle an ambiguous or missing symbol. */
+  /** Null if the page does not resolve an ambiguous or missing symbol. */
   currency: string | null;
   confidence: 'high' | 'low';
 }
@@ -42,8 +42,8 @@ function readProduct(document: PageDocument): ExtractedProduct {
   const [productName] = products.flatMap(({ name }) => name || []);
   const title = selectTitle(document, heading, productName, price !== null);
   const imageUrl = selectImageUrl(document, {
-    variantAddress: selection?.imageAddress,
-    productAddresses: products.flatMap(product => product.imageAddresses),
+    variantHref: selection?.imageHref,
+    productHrefs: products.flatMap(product => product.imageHrefs),
     title,
   });
   return { title, imageUrl, price };
@@ -51,5 +51,5 @@ function readProduct(document: PageDocument): ExtractedProduct {
 
 /** Reads the title, image and price of a page's main product, yielding to the UI between chunks. */
 export async function extractProduct(html: string, pageUrl: string): Promise<ExtractedProduct> {
-  return readProduct(await parseDocument(html, parseUrl(pageUrl), isProductSettled));
+  return readProduct(await parseDocument(html, parseUrl(pageUrl), hasCompleteProductData));
 }

@@ -14,12 +14,12 @@ async function extractImageUrl(html: string) {
 }
 
 test.each([
-  ['a list of addresses', buildProductJsonLd({ image: ['//shop.example/lamp.jpg', '/b.jpg'] })],
+  ['a list of hrefs', buildProductJsonLd({ image: ['//shop.example/lamp.jpg', '/b.jpg'] })],
   [
     'an image object',
     buildProductJsonLd({ image: { '@type': 'ImageObject', url: '../lamp.jpg' } }),
   ],
-  ['an address under a base URL', `<base href="/">${buildProductJsonLd({ image: 'lamp.jpg' })}`],
+  ['an href under a base URL', `<base href="/">${buildProductJsonLd({ image: 'lamp.jpg' })}`],
   ['the preview tag', PREVIEW_TAG],
   [
     'an image that the title describes',
@@ -57,6 +57,6 @@ test.each([
   '/lamp.svg',
   '/logo.png',
   '/woocommerce-placeholder.png',
-])('skips the address %s', async image => {
+])('skips the href %s', async image => {
   expect(await extractImageUrl(buildProductJsonLd({ image }) + PREVIEW_TAG)).toBe(EXPECTED_URL);
 });

@@ -26,8 +26,8 @@ describe('url', () => {
     expect(parseSharePayload({ text: `Desk Lamp ${url}` }).url).toBe(url);
   });
 
-  test.each(['www.example.com/', 'example.com/p/1'])('gets a scheme for %s', address => {
-    expect(parseSharePayload({ text: `Lamp ${address}` }).url).toBe(`https://${address}`);
+  test.each(['www.example.com/', 'example.com/p/1'])('gets a scheme for %s', link => {
+    expect(parseSharePayload({ text: `Lamp ${link}` }).url).toBe(`https://${link}`);
   });
 
   test('comes from the url field before the text', () => {

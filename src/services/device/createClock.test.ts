@@ -1,7 +1,6 @@
 import { createClock } from './createClock';
 
 beforeEach(() => jest.useFakeTimers({ now: 5000 }));
-afterEach(() => jest.useRealTimers());
 
 test('reads the system time', () => {
   expect(createClock().getNowMs()).toBe(5000);

@@ -8,7 +8,7 @@ import {
   TemporaryDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
 import { Images } from 'react-native-nitro-image';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import type { PhotoStorage } from '../photoStorage.service';
 import { fetchBytes, type ResourceType } from './fetchBytes';
 import { deleteIfExists } from './files/deleteIfExists';
@@ -34,7 +34,7 @@ function getAbsolutePath(imagePath: string): string {
 
 async function addPhoto(writeFile: (outputPath: string) => Promise<void>): Promise<string> {
   await mkdir(getPhotoDirectory(), { NSURLIsExcludedFromBackupKey: true });
-  const imagePath = `${generateUuid()}.jpg`;
+  const imagePath = `${createUuid()}.jpg`;
   try {
     await writeFile(getAbsolutePath(imagePath));
     return imagePath;

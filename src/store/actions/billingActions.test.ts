@@ -7,7 +7,7 @@ import { STORE_REQUEST_TIMEOUT_MS } from './billingActions';
 
 const EXPIRED = { settings: { isPlus: true }, device: { isPlusActive: false } };
 
-const isPlus = store => store.getData().settings.isPlus;
+const hasPlus = store => store.getData().settings.isPlus;
 
 /** Suspends the next call of a service method, and returns the function that resolves it. */
 function deferNextCall(service, methodName) {
@@ -44,7 +44,7 @@ describe('purchasePlan', () => {
     const { actions, restart } = await createLoadedStore();
 
     expect(await actions.purchasePlan(YEARLY_PLAN_ID)).toEqual(createSuccess('purchased'));
-    expect(isPlus((await restart()).store)).toBe(true);
+    expect(hasPlus((await restart()).store)).toBe(true);
   });
 
   test.each([
@@ -56,7 +56,7 @@ describe('purchasePlan', () => {
     const { actions, store } = await createLoadedStore({ device: { billingOutcome } });
 
     expect(await actions.purchasePlan(YEARLY_PLAN_ID)).toEqual(expectedResult);
-    expect(isPlus(store)).toBe(false);
+    expect(hasPlus(store)).toBe(false);
   });
 
   test('does not time out while the store sheet is open', async () => {
@@ -85,10 +85,10 @@ describe('restorePurchases', () => {
 
     await actions.restorePurchases();
 
-    expect(isPlus(store)).toBe(true);
+    expect(hasPlus(store)).toBe(true);
   });
 
-  test('applies an answer that arrives after the timeout', async () => {
+  test('applies a response that arrives after the timeout', async () => {
     const { actions, services, store } = await createLoadedStore();
     jest.useFakeTimers();
     const resolveRestore = deferNextCall(services.billing, 'restore');
@@ -98,7 +98,7 @@ describe('restorePurchases', () => {
     resolveRestore(createSuccess({ isPlus: true }));
     await flushPromises();
 
-    expect(isPlus(store)).toBe(true);
+    expect(hasPlus(store)).toBe(true);
   });
 });
 
@@ -117,7 +117,7 @@ describe('refreshEntitlement', () => {
 
     await actions.refreshEntitlement();
 
-    expect(isPlus(store)).toBe(true);
+    expect(hasPlus(store)).toBe(true);
   });
 
   test('grants Plus although an overlapping check found none', async () => {
@@ -130,18 +130,18 @@ describe('refreshEntitlement', () => {
     resolveSecondCheck(createSuccess({ isPlus: true }));
     await secondCheck;
 
-    expect(isPlus(store)).toBe(true);
+    expect(hasPlus(store)).toBe(true);
   });
 });
 
-describe('a negative answer', () => {
+describe('a negative response', () => {
   test('is ignored while offline', async () => {
     const { actions, device, store } = await createLoadedStore(EXPIRED);
     device.setState({ isOnline: false });
 
     await actions.applyEntitlement({ isPlus: false });
 
-    expect(isPlus(store)).toBe(true);
+    expect(hasPlus(store)).toBe(true);
   });
 
   test.each([
@@ -157,7 +157,7 @@ describe('a negative answer', () => {
     resolveRequest(createSuccess({ isPlus: false }));
     await request;
 
-    expect(isPlus(store)).toBe(true);
+    expect(hasPlus(store)).toBe(true);
   });
 
   test('does not revoke a purchase that completes during its connectivity check', async () => {
@@ -169,6 +169,6 @@ describe('a negative answer', () => {
     resolveIsOnline(true);
     await update;
 
-    expect(isPlus(store)).toBe(true);
+    expect(hasPlus(store)).toBe(true);
   });
 });

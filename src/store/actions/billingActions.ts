@@ -27,7 +27,7 @@ export function createBillingActions({ services, updateData }: StoreContext): Bi
   let grantCount = 0;
 
   /**
-   * A negative answer is not an expiry while offline, when the store's cache can be empty, or when
+   * A negative response is not an expiry while offline, when the store's cache can be empty, or when
    * Plus was granted after the request started.
    */
   async function saveEntitlement(
@@ -81,7 +81,7 @@ export function createBillingActions({ services, updateData }: StoreContext): Bi
       );
     },
 
-    // The answer is saved inside the request, so it also counts when a sign-in prompt outlasts the
+    // The response is saved inside the request, so it also counts when a sign-in prompt outlasts the
     // timeout.
     restorePurchases: () =>
       sendStoreRequest(() => queryAndSaveEntitlement(() => billing.restore())),

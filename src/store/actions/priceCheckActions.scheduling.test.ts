@@ -21,13 +21,13 @@ async function launchStore(options) {
     app.actions.checkPrices(deadlineMs);
     return flushPromises();
   }
-  async function answerAllRequests() {
+  async function respondToAllRequests() {
     for (const request of requests) {
       await request.sendResponse();
     }
     return requests.map(({ url }) => url);
   }
-  return { ...app, requests, startRun, answerAllRequests };
+  return { ...app, requests, startRun, respondToAllRequests };
 }
 
 test('checks the longest unchecked hold first', async () => {
@@ -40,7 +40,7 @@ test('checks the longest unchecked hold first', async () => {
 
   await app.startRun();
 
-  expect(await app.answerAllRequests()).toEqual(holds.map(({ url }) => url).reverse());
+  expect(await app.respondToAllRequests()).toEqual(holds.map(({ url }) => url).reverse());
 });
 
 test('keeps three requests in flight, so that a slow page delays no other', async () => {
@@ -59,7 +59,7 @@ test('overlapping runs check and alert each hold once', async () => {
 
   await Promise.all([app.startRun(), app.startRun()]);
 
-  expect(await app.answerAllRequests()).toEqual(options.holds.map(({ url }) => url));
+  expect(await app.respondToAllRequests()).toEqual(options.holds.map(({ url }) => url));
   expect(app.device.getState().deliveredNotifications).toHaveLength(8);
 });
 
@@ -77,7 +77,7 @@ test('a run resolves only after the checks of an overlapping run are stored', as
 
   const storedCount = app.actions.checkPrices().then(() => app.store.getData().pricePoints.length);
   await flushPromises();
-  await app.answerAllRequests();
+  await app.respondToAllRequests();
 
   expect(await storedCount).toBe(1);
 });
@@ -107,7 +107,7 @@ test('starts no request whose 10-second timeout could pass the deadline', async 
   await app.requests[0].sendResponse();
   app.controls.advanceClock(1);
 
-  expect(await app.answerAllRequests()).toHaveLength(4);
+  expect(await app.respondToAllRequests()).toHaveLength(4);
 });
 
 test('errors in the first checks do not stop the remaining ones', async () => {
@@ -117,7 +117,7 @@ test('errors in the first checks do not stop the remaining ones', async () => {
     .mockRejectedValue(new Error('Native call failed'));
 
   await app.startRun();
-  await app.answerAllRequests();
+  await app.respondToAllRequests();
 
   expect(app.store.getData().pricePoints).toHaveLength(5);
 });
@@ -129,7 +129,7 @@ test('does not request the page of a hold that was deleted while it was queued',
 
   await app.actions.deleteHold(options.holds[3].id);
 
-  expect(await app.answerAllRequests()).toHaveLength(3);
+  expect(await app.respondToAllRequests()).toHaveLength(3);
 });
 
 test.each([

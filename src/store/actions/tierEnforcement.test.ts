@@ -10,12 +10,12 @@ import { buildWatchedHold } from '../../../test/support/priceChecks';
 import { createLoadedStore } from '../../../test/support/testEnvironment';
 import { HOUR_MS } from '../../domain/time/duration';
 
-const buildMany = (count, buildRecord) => Array.from({ length: count }, () => buildRecord());
+const buildRecords = (count, buildRecord) => Array.from({ length: count }, () => buildRecord());
 
 describe.each([
   {
     feature: 'a sixth active hold',
-    data: { holds: [...buildMany(3, buildHold), ...buildMany(2, buildReadyHold)] },
+    data: { holds: [...buildRecords(3, buildHold), ...buildRecords(2, buildReadyHold)] },
     runAction: actions => actions.createHold('id', buildHoldInput()),
     error: 'holdLimit',
   },
@@ -68,7 +68,7 @@ describe.each([
 });
 
 test('of two concurrent creations only one gets the fifth free hold, whatever was decided', async () => {
-  const holds = [...buildMany(4, buildHold), ...buildMany(3, buildSkippedHold)];
+  const holds = [...buildRecords(4, buildHold), ...buildRecords(3, buildSkippedHold)];
   const { actions } = await createLoadedStore({ holds });
 
   const results = await Promise.all(['a', 'b'].map(id => actions.createHold(id, buildHoldInput())));
@@ -77,7 +77,7 @@ test('of two concurrent creations only one gets the fifth free hold, whatever wa
 });
 
 test('undo may exceed the free hold limit', async () => {
-  const holds = [...buildMany(5, buildHold), buildSkippedHold({ id: 'id' })];
+  const holds = [...buildRecords(5, buildHold), buildSkippedHold({ id: 'id' })];
   const { actions } = await createLoadedStore({ holds });
 
   expect(await actions.undoDecision('id')).toMatchObject({ ok: true });
@@ -104,9 +104,9 @@ describe('after the entitlement expires', () => {
   }
 
   test('9 holds stay decidable and credit their 3 goals', async () => {
-    const goals = buildMany(3, buildGoal);
+    const goals = buildRecords(3, buildGoal);
     const holds = goals.flatMap(({ id }) =>
-      buildMany(3, () => buildReadyHold({ goalId: id, price: 100 })),
+      buildRecords(3, () => buildReadyHold({ goalId: id, price: 100 })),
     );
     const { store, actions } = await createExpiredStore({ holds, goals });
 
@@ -115,13 +115,15 @@ describe('after the entitlement expires', () => {
     expect(store.getData().goals.map(goal => goal.creditedMinor)).toEqual([300, 300, 300]);
   });
 
-  test('nothing new passes the free limits', async () => {
-    const { actions } = await createExpiredStore({
-      holds: buildMany(9, buildHold),
-      goals: buildMany(3, buildGoal),
-    });
+  test('a new hold over the free limit is refused', async () => {
+    const { actions } = await createExpiredStore({ holds: buildRecords(9, buildHold) });
 
     expect(await actions.createHold('id', buildHoldInput())).toMatchObject({ error: 'holdLimit' });
+  });
+
+  test('a new goal over the free limit is refused', async () => {
+    const { actions } = await createExpiredStore({ goals: buildRecords(3, buildGoal) });
+
     expect(await actions.createGoal(buildGoal())).toMatchObject({ error: 'goalLimit' });
   });
 

@@ -35,7 +35,7 @@ export function createDraftEditor(store: AppStore, initialDraft: HoldDraft): Dra
   const { id, mode } = initialDraft;
   const draftState = createDraftState(store, initialDraft);
   const { getDraft, changeDraft, closeDraft } = draftState;
-  // A payload that stays queued does no harm: its id prevents a second hold.
+  // A failed removal is safe: the payload's id prevents a duplicate hold.
   const removeSharePayload = (): Promise<void> => actions.removeSharePayload(id).catch(ignoreError);
 
   async function createHold(input: HoldInput): Promise<DataChange> {
@@ -51,8 +51,8 @@ export function createDraftEditor(store: AppStore, initialDraft: HoldDraft): Dra
     return actions.editHold(id, { ...input, imagePath });
   }
 
-  /** Lets the form close while storage refuses writes. The next write stores the removal. */
-  function dropDraftFromMemory(): DataChange {
+  /** Lets the form close while storage writes fail. The next write stores the removal. */
+  function deleteDraftInMemory(): DataChange {
     const data = { ...getData(), drafts: removeById(getData().drafts, id) };
     store.state.setState({ data });
     return createSuccess(data);
@@ -112,7 +112,7 @@ export function createDraftEditor(store: AppStore, initialDraft: HoldDraft): Dra
       closeDraft('closed', async () => {
         const change = await store
           .updateData(data => deleteDraft(data, id))
-          .catch(dropDraftFromMemory);
+          .catch(deleteDraftInMemory);
         await removeSharePayload();
         return change;
       }),

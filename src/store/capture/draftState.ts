@@ -62,7 +62,7 @@ export function createDraftState(context: StoreContext, initialDraft: HoldDraft)
       const hasNewLink = changedDraft.urlText !== previousDraft.urlText;
       const draft = hasNewCurrency ? preselectGoal(changedDraft, context.getData()) : changedDraft;
       state.setState({ draft, pageStatus: hasNewLink ? 'idle' : pageStatus });
-      // After a failed write the form still shows the change, and Save reports the fault.
+      // After a failed write the form still shows the change, and Save reports the error.
       await context.updateData(data => storeDraft(data, draft)).catch(ignoreError);
     },
 

@@ -179,7 +179,7 @@ test.each([
 });
 
 test.each(['schedule', 'cancel', 'listScheduledIds'])(
-  'what a failed %s left undone, the next run does',
+  'the next run retries after a failed %s',
   async method => {
     const app = await launchStore();
     jest

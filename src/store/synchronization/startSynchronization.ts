@@ -3,7 +3,7 @@ import type { StoreContext } from '../storeContext';
 import { createNotificationSynchronizer } from './notificationSynchronizer';
 import { createWidgetSynchronizer } from './widgetSynchronizer';
 
-/** Neither method rejects: what a failed run left undone, the next one does. */
+/** Neither method rejects: the next run retries the failed operations. */
 export interface Synchronization {
   /** Resolves once notifications and the widget reflect the current state. */
   synchronizeChanges(): Promise<void>;

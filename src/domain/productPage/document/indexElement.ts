@@ -16,7 +16,7 @@ function appendWithinLimit<Item>(list: Item[], item: Item, maxLength = MAX_LIST_
   }
 }
 
-function setFirst(elements: Map<string, PageElement>, key: string, element: PageElement): void {
+function setIfAbsent(elements: Map<string, PageElement>, key: string, element: PageElement): void {
   if (!elements.has(key)) {
     elements.set(key, element);
   }
@@ -25,14 +25,14 @@ function setFirst(elements: Map<string, PageElement>, key: string, element: Page
 export function indexElement(document: PageDocument, element: PageElement): void {
   const { name, attributes } = element;
   if (attributes.id !== undefined) {
-    setFirst(document.elementsById, attributes.id, element);
+    setIfAbsent(document.elementsById, attributes.id, element);
   }
   if (attributes.itemprop !== undefined || attributes.itemtype !== undefined) {
     appendWithinLimit(document.microdataElements, element, MAX_MICRODATA_ELEMENT_COUNT);
   }
   if (name === 'meta' || name === 'link') {
     const key = attributes.property ?? attributes.name ?? attributes.rel ?? '';
-    setFirst(document.metadataElements, key.toLowerCase(), element);
+    setIfAbsent(document.metadataElements, key.toLowerCase(), element);
   } else if (name === 'h1' || name === 'h2') {
     appendWithinLimit(document.headings, element, name === 'h1' ? MAX_H1_COUNT : MAX_H2_COUNT);
   } else if (name === 'img') {
@@ -40,7 +40,7 @@ export function indexElement(document: PageDocument, element: PageElement): void
   } else if (name === 'form') {
     appendWithinLimit(document.forms, element);
   } else if (name === 'base') {
-    setFirst(document.metadataElements, name, element);
+    setIfAbsent(document.metadataElements, name, element);
   } else if (name === 'html') {
     document.root ??= element;
   }

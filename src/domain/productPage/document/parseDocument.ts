@@ -13,11 +13,11 @@ function isBareJsonLd(html: string): boolean {
   return html.length <= CHUNK_LENGTH && html.trimStart().startsWith('{');
 }
 
-/** Indexes `html` in chunks, yielding between them, and stops once `isSufficient` returns true. */
+/** Indexes `html` in chunks, yielding between them, and stops once `canStopParsing` returns true. */
 export async function parseDocument(
   html: string,
   url: URL | null,
-  isSufficient: (document: PageDocument) => boolean,
+  canStopParsing: (document: PageDocument) => boolean,
 ): Promise<PageDocument> {
   const document: PageDocument = {
     url,
@@ -47,7 +47,7 @@ export async function parseDocument(
     await yieldToEventLoop();
     if (offset % CHECK_INTERVAL_LENGTH === 0) {
       // The check gets its own slice, as it can take as long as a chunk.
-      const canStop = isSufficient(document);
+      const canStop = canStopParsing(document);
       await yieldToEventLoop();
       if (canStop) {
         return document;

@@ -10,13 +10,13 @@ export interface Offer {
   isAvailable: boolean;
   /** The offers with the highest score are the ones that the page's URL selects. */
   selectionScore: number;
-  imageAddress?: string;
+  imageHref?: string;
 }
 
 /** What one source says about the main product. */
 export interface ProductData {
   name: string | null;
-  imageAddresses: string[];
+  imageHrefs: string[];
   offers: Offer[];
 }
 

@@ -22,6 +22,6 @@ test.each(['0.00', 0, '-5', '', 'Call 555 0100', '1e5', 1e30, null, {}])('reject
   expect(parseOfferPrice(amount, 'USD')).toBeNull();
 });
 
-test('leaves the currency open for an unknown code', () => {
+test('returns no currency for an unknown code', () => {
   expect(parseOfferPrice('5.00', 'ZZZ')?.candidateCurrencies).toEqual([]);
 });

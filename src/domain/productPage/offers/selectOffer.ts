@@ -2,13 +2,13 @@ import { hasSameAmount, withLowConfidence, type Offer, type PriceCandidate } fro
 
 export interface OfferSelection {
   price: PriceCandidate;
-  /** The prices of the offers that the URL leaves open, `price` included. */
+  /** The prices of the offers that the URL does not exclude, `price` included. */
   possiblePrices: PriceCandidate[];
-  /** The prices of the variants that the URL rules out. */
+  /** The prices of the variants that the URL excludes. */
   unselectedPrices: PriceCandidate[];
   isVariantSelected: boolean;
   offerCount: number;
-  imageAddress?: string;
+  imageHref?: string;
 }
 
 /**
@@ -41,6 +41,6 @@ export function selectOffer(offers: Offer[]): OfferSelection | null {
     unselectedPrices: unselectedOffers.flatMap(offer => offer.price ?? []),
     isVariantSelected,
     offerCount: offers.length,
-    imageAddress: isVariantSelected ? selectedOffers[0]?.imageAddress : undefined,
+    imageHref: isVariantSelected ? selectedOffers[0]?.imageHref : undefined,
   };
 }

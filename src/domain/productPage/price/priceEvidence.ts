@@ -22,7 +22,7 @@ export interface PriceEvidence {
 /** A price more text segments from the heading than this is usually another product's. */
 const MAX_HEADING_DISTANCE = 50;
 const MAX_CAPTION_DISTANCE = 3;
-const PROSE_WORD = /\b(?!(?:price|was|now|sale|only)\b)[a-z]{3}/i;
+const NON_LABEL_WORD = /\b(?!(?:price|was|now|sale|only)\b)[a-z]{3}/i;
 
 function canAddToCart({ document, heading }: PriceEvidence): boolean {
   return heading !== null && hasCartButton(getProductSection(document, heading));
@@ -35,7 +35,9 @@ function isDeclaredUnavailable({ products }: PriceEvidence): boolean {
 
 function isCaptionOfHeading(price: DisplayedPrice): boolean {
   const { segmentIndex, precedingText, followingText } = price;
-  return segmentIndex <= MAX_CAPTION_DISTANCE && !PROSE_WORD.test(precedingText + followingText);
+  return (
+    segmentIndex <= MAX_CAPTION_DISTANCE && !NON_LABEL_WORD.test(precedingText + followingText)
+  );
 }
 
 function isPriceOfDeclaredProduct(evidence: PriceEvidence, price: DisplayedPrice): boolean {

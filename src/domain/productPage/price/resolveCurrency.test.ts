@@ -34,6 +34,6 @@ test.each([
   ['no evidence', '<html lang="en">'],
   ['a currency that the symbol cannot mean', buildMetaTags({ 'og:price:currency': 'EUR' })],
   ['a currency switcher', '<script>list = [{currency: "CAD"}, {currency: "AUD"}]</script>'],
-])('leaves a dollar sign open on a page with %s', async (_, head) => {
+])('does not resolve a dollar sign on a page with %s', async (_, head) => {
   expect(await extractCurrency(head, '$39')).toBeNull();
 });

@@ -6,7 +6,7 @@ import { extractShopifyOffers } from '../sources/extractShopifyOffers';
 import { extractWooCommerceOffers } from '../sources/extractWooCommerceOffers';
 
 /** Many themes describe only the default variant or a range, while the platform lists them all. */
-function knowsMoreVariants(platform: OfferSelection, product: OfferSelection): boolean {
+function hasMoreVariantData(platform: OfferSelection, product: OfferSelection): boolean {
   if (platform.isVariantSelected) {
     return !product.isVariantSelected;
   }
@@ -30,7 +30,7 @@ export function selectStructuredOffer(
   if (!product) {
     return platform ?? meta;
   }
-  if (platform !== null && knowsMoreVariants(platform, product)) {
+  if (platform !== null && hasMoreVariantData(platform, product)) {
     return platform;
   }
   return product.offerCount === 1 && isFormerPriceInMetaTags(document, product) ? meta : product;

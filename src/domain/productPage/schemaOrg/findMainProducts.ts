@@ -1,7 +1,7 @@
 import { readObjects, readString, type JsonObject } from '../document/json';
 import type { PageDocument, PageElement } from '../document/pageDocument';
 import { getText } from '../document/queryDocument';
-import { createAddressScorer } from './createAddressScorer';
+import { createHrefScorer } from './createHrefScorer';
 import { getCoverage, getSimilarity, splitWords, type WordSet } from '../title/compareWords';
 import { getPageTitles } from '../title/getPageTitles';
 import { isProductNode, readName } from './schemaNode';
@@ -15,7 +15,7 @@ function isPurchasable(node: JsonObject): boolean {
   return node.offers !== undefined || isProductNode(node);
 }
 
-function readAddress(product: JsonObject): string | null {
+function readHref(product: JsonObject): string | null {
   return readString(product.url ?? readObjects(product.offers)[0]?.url);
 }
 
@@ -24,13 +24,13 @@ function findMatchingProducts(
   titles: WordSet[],
   pageUrl: URL | null,
 ): JsonObject[] {
-  const scoreAddress = createAddressScorer(pageUrl);
+  const scoreHref = createHrefScorer(pageUrl);
   const matches = products.map(product => {
     const name = readName(product);
     const words = splitWords(name ?? '');
     const matchingTitles = titles.filter(title => getCoverage(words, title) >= MIN_NAME_COVERAGE);
 
-    const isAtPageUrl = isProductNode(product) && scoreAddress(readAddress(product)) > 0;
+    const isAtPageUrl = isProductNode(product) && scoreHref(readHref(product)) > 0;
     return { product, name, score: Number(isAtPageUrl) + getSimilarity(words, matchingTitles) };
   });
   const maxScore = Math.max(...matches.map(({ score }) => score));
@@ -59,13 +59,12 @@ export function findMainProducts(
   if (matchingProducts.length > 0) {
     return matchingProducts;
   }
-  // A page's only product is its main one, unless its name or address points to another page.
+  // A page's only product is its main one, unless its name or href points to another page.
   const products = purchasableNodes.filter(isProductNode);
   const [name, ...otherNames] = new Set(products.map(readName));
   const isUnrelated =
     heading !== null &&
     name &&
-    (products.some(readAddress) ||
-      getSimilarity(splitWords(name), titles) < MIN_SOLE_NAME_SIMILARITY);
+    (products.some(readHref) || getSimilarity(splitWords(name), titles) < MIN_SOLE_NAME_SIMILARITY);
   return otherNames.length > 0 || isUnrelated ? [] : products;
 }

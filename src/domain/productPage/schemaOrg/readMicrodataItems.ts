@@ -13,7 +13,7 @@ function isItemElement({ attributes }: PageElement): boolean {
 }
 
 function readValue(document: PageDocument, element: PageElement, property: string): string {
-  // Shops put `name` on links, where the standard would make it the link's address.
+  // Shops put `name` on links, where the standard would make it the link's href.
   const attributeNames = property === 'name' ? ['content'] : VALUE_ATTRIBUTES;
   const attributeName = attributeNames.find(name => element.attributes[name]);
   if (attributeName !== undefined) {

@@ -1,8 +1,8 @@
 import { MAX_LIST_LENGTH, readObjects, readString, type JsonObject } from '../document/json';
 import { withLowConfidence, type Offer, type PriceCandidate } from '../offers/offer';
 import { parseOfferPrice } from '../offers/parseOfferPrice';
-import { createAddressScorer } from './createAddressScorer';
-import { hasType, readImageAddresses, resolveNodes } from './schemaNode';
+import { createHrefScorer } from './createHrefScorer';
+import { hasType, readImageHrefs, resolveNodes } from './schemaNode';
 
 const UNAVAILABLE = /out ?of ?stock|sold ?out|discontinued/i;
 const DISCONTINUED = /discontinued/i;
@@ -71,7 +71,7 @@ export function readSchemaOffers(
   graph: JsonObject[],
   pageUrl: URL | null,
 ): Offer[] {
-  const scoreAddress = createAddressScorer(pageUrl);
+  const scoreHref = createHrefScorer(pageUrl);
   const urlValues = new Set<string | null>(pageUrl?.href.split(/[/?&=#]/));
   return products
     .flatMap(product => findVariantNodes(product, graph))
@@ -80,14 +80,11 @@ export function readSchemaOffers(
     .slice(0, MAX_LIST_LENGTH)
     .flatMap(({ variant, offer }) => {
       const isSkuInUrl = urlValues.has(readString(offer.sku ?? variant.sku));
-      const addressScore =
-        scoreAddress(readString(offer.url)) + scoreAddress(readString(variant.url));
+      const hrefScore = scoreHref(readString(offer.url)) + scoreHref(readString(variant.url));
       const details = {
         isAvailable: !UNAVAILABLE.test(readString(offer.availability) ?? ''),
-        selectionScore: addressScore + Number(isSkuInUrl),
-        imageAddress: products.includes(variant)
-          ? undefined
-          : readImageAddresses(variant, graph)[0],
+        selectionScore: hrefScore + Number(isSkuInUrl),
+        imageHref: products.includes(variant) ? undefined : readImageHrefs(variant, graph)[0],
       };
       return readPrices(offer).map(price => ({ price, ...details }));
     });

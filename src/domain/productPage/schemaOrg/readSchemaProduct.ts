@@ -1,7 +1,7 @@
 import { readObjects, type JsonObject } from '../document/json';
 import type { ProductData } from '../offers/offer';
 import { readSchemaOffers } from './readSchemaOffers';
-import { readImageAddresses, readName } from './schemaNode';
+import { readImageHrefs, readName } from './schemaNode';
 
 function isVariantOf(node: JsonObject, group: JsonObject): boolean {
   const parentId = readObjects(node.isVariantOf)[0]?.['@id'];
@@ -23,11 +23,11 @@ export function readSchemaProduct(
     return null;
   }
   const variants = graph.filter(node => isVariantOf(node, product) && !products.includes(node));
-  const illustratedProduct = products.find(({ image }) => image !== undefined);
+  const productWithImage = products.find(({ image }) => image !== undefined);
   return {
     name: readName(product),
-    imageAddresses: readImageAddresses(
-      illustratedProduct ?? readObjects(product.hasVariant)[0] ?? product,
+    imageHrefs: readImageHrefs(
+      productWithImage ?? readObjects(product.hasVariant)[0] ?? product,
       graph,
     ),
     offers: readSchemaOffers([...products, ...variants], graph, pageUrl),

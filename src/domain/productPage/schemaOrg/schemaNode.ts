@@ -25,7 +25,7 @@ export function resolveNodes(value: unknown, graph: JsonObject[]): JsonObject[] 
   });
 }
 
-export function readImageAddresses(node: JsonObject, graph: JsonObject[]): string[] {
+export function readImageHrefs(node: JsonObject, graph: JsonObject[]): string[] {
   return [
     ...readStrings(node.image),
     ...resolveNodes(node.image, graph).flatMap(image => readStrings(image.contentUrl ?? image.url)),

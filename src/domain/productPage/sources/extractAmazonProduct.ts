@@ -32,7 +32,7 @@ const IMAGE_IDS = ['landingImage', 'main-image', 'imgBlkFront', 'ebooksImgBlkFro
 const IMAGE_ATTRIBUTES = ['data-old-hires', 'data-a-hires', 'data-a-dynamic-image', 'src'];
 /** The second half of "$10.00 - $20.00", which is shown until a size is chosen. */
 const RANGE_END = / [-–] \D{0,4}\d[\d.,]*(?![\d.,]| ?%)/;
-const IMAGE_ADDRESS = /https?:[^"]+/;
+const IMAGE_HREF = /https?:[^"]+/;
 
 function findElements(document: PageDocument, ids: string[]): PageElement[] {
   return ids.flatMap(id => document.elementsById.get(id) ?? []);
@@ -87,8 +87,8 @@ export function extractAmazonProduct(document: PageDocument): ProductData {
   const isAvailable = heading !== null && !isOutOfStock(document);
   return {
     name: heading && getText(document, heading),
-    imageAddresses: findElements(document, IMAGE_IDS).flatMap(image =>
-      IMAGE_ATTRIBUTES.flatMap(name => getAttribute(image, name)?.match(IMAGE_ADDRESS) ?? []),
+    imageHrefs: findElements(document, IMAGE_IDS).flatMap(image =>
+      IMAGE_ATTRIBUTES.flatMap(name => getAttribute(image, name)?.match(IMAGE_HREF) ?? []),
     ),
     offers: [{ price: extractPrice(document), isAvailable, selectionScore: 0 }],
   };

@@ -26,7 +26,7 @@ export function extractWooCommerceOffers(document: PageDocument): Offer[] {
       isAvailable: variation.is_in_stock !== false,
       selectionScore: options.filter(([name, value]) => url.searchParams.get(name) === value)
         .length,
-      imageAddress: readString(readObjects(variation.image)[0]?.src) ?? undefined,
+      imageHref: readString(readObjects(variation.image)[0]?.src) ?? undefined,
     };
   });
 }

@@ -6,11 +6,8 @@ import {
   releaseSecureAccess,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import type { PickedFile } from '../../fileTransfer.service';
+import { MAX_ARCHIVE_BYTES, ZIP_SIGNATURE, type PickedFile } from '../../fileTransfer.service';
 import { convertPathToUri, convertUriToPath } from './fileUri';
-
-const ZIP_SIGNATURE = 'PK\x03\x04';
-const MAX_COPY_BYTES = 2 * 1024 ** 3;
 
 async function openPicker(): Promise<DocumentPickerResponse | null> {
   try {
@@ -35,7 +32,7 @@ export async function pickFile(outputPath: string): Promise<PickedFile | null> {
   try {
     const sourcePath = convertUriToPath(document.uri);
     const isArchive = (await read(sourcePath, ZIP_SIGNATURE.length, 0, 'ascii')) === ZIP_SIGNATURE;
-    if (document.size !== null && document.size > MAX_COPY_BYTES) {
+    if (document.size !== null && document.size > MAX_ARCHIVE_BYTES) {
       return { uri: document.uri, sizeBytes: document.size, isArchive };
     }
     await copyFile(sourcePath, outputPath);

@@ -1,4 +1,4 @@
-import type { Hold } from '../hold/hold';
+import type { Hold } from './hold';
 
 /** `holds` must have one currency. */
 export function sumPrices(holds: Hold[]): number {

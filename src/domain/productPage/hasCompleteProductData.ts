@@ -25,15 +25,15 @@ function hasExactName(product: JsonObject, document: PageDocument, heading: Page
 }
 
 function isAmazonProductComplete(document: PageDocument): boolean {
-  const { imageAddresses, offers } = extractAmazonProduct(document);
+  const { imageHrefs, offers } = extractAmazonProduct(document);
   return (
-    imageAddresses.length > 0 &&
+    imageHrefs.length > 0 &&
     offers.some(offer => !offer.isAvailable || offer.price?.confidence === 'high')
   );
 }
 
 /** Returns whether the part parsed so far holds everything about the page's product. */
-export function isProductSettled(document: PageDocument): boolean {
+export function hasCompleteProductData(document: PageDocument): boolean {
   if (!isAmazonPage(document) && !document.jsonLdNodes.some(isCompleteProduct)) {
     return false;
   }
