@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    // zod and htmlparser2 use `export * as name`, which the preset does not transform.
+    // htmlparser2 uses `export * as name`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     // Must be the last plugin.
     'react-native-worklets/plugin',

@@ -8,20 +8,29 @@ const TEST_FILES = ['**/*.test.{js,ts,tsx}', 'test/**'];
 
 const DEVELOPMENT_IMPORTS = ['**/dev/**', '**/test/**', 'react-native-web'];
 const DEVICE_IMPORTS = ['**/device/**'];
-const UI_IMPORTS = ['**/screens/**', '**/components/**', '**/navigation/**', '**/hooks/**'];
+const UI_IMPORTS = [
+  '**/screens/**',
+  '**/components/**',
+  '**/navigation/**',
+  '**/hooks/**',
+  '**/App',
+];
+const REACT_AND_NATIVE_IMPORTS = ['react', 'react-*', '@react-*/**'];
 
 /** Imports run one way: screens, store, storage and service interfaces, domain. */
 const FORBIDDEN_IMPORTS_BY_LAYER = {
+  'index.js': [],
   'src/**': DEVICE_IMPORTS,
   'src/{components,libs}/**': [...DEVICE_IMPORTS, '**/screens/**'],
-  'src/store/**': [...DEVICE_IMPORTS, ...UI_IMPORTS, 'react', 'react-native'],
-  'src/storage/**': [...DEVICE_IMPORTS, ...UI_IMPORTS, '**/store/**', 'react', 'react-native'],
+  'src/store/**': [...DEVICE_IMPORTS, ...UI_IMPORTS, ...REACT_AND_NATIVE_IMPORTS],
+  'src/storage/**': [...DEVICE_IMPORTS, ...UI_IMPORTS, ...REACT_AND_NATIVE_IMPORTS, '**/store/**'],
   'src/services/*': [...DEVICE_IMPORTS, ...UI_IMPORTS, '**/store/**', '**/storage/**'],
-  'src/services/device/**': ['**/screens/**', '**/navigation/**', '**/store/**'],
+  'src/services/device/**': ['**/screens/**', '**/navigation/**', '**/store/**', '**/storage/**'],
   'src/domain/**': [
     ...UI_IMPORTS,
     ...['**/store/**', '**/storage/**', '**/services/**', '**/libs/**'],
-    ...['react', 'react-native', 'react-native-*', '@react-native*/**'],
+    ...REACT_AND_NATIVE_IMPORTS,
+    'zustand',
   ],
 };
 
@@ -77,8 +86,12 @@ module.exports = defineConfig(
         'error',
         {
           selector:
-            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0], CallExpression[callee.name='moment'][arguments.length=0]",
           message: 'Read the time from the Clock service.',
+        },
+        {
+          selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+          message: 'Browser-only code belongs in dev/.',
         },
       ],
     },

@@ -1,3 +1,7 @@
+import failOnConsole from 'jest-fail-on-console';
+
+failOnConsole();
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -29,7 +29,9 @@ test('reports malformed XML with its line', () => {
 test('reports a manifest class that does not exist', () => {
   project.replaceInFile(MANIFEST_PATH, '.share.ShareReceiverActivity', '.ShareReceiverActivity');
 
-  expect(findProblems()).toEqual([expect.stringContaining('class app.wantwait.ShareReceiverActivity')]);
+  expect(findProblems()).toEqual([
+    expect.stringContaining('class app.wantwait.ShareReceiverActivity'),
+  ]);
 });
 
 test('reports a missing resource that XML references', () => {
@@ -53,11 +55,15 @@ test('reports a resource that is defined only for dark mode', () => {
 test('reports a Kotlin package that differs from its directory', () => {
   project.writeFile(`${KOTLIN_DIRECTORY}/app/wantwait/share/Moved.kt`, 'package app.wantwait\n');
 
-  expect(findProblems()).toEqual([expect.stringContaining('expected package app.wantwait.share, found app.wantwait')]);
+  expect(findProblems()).toEqual([
+    expect.stringContaining('expected package app.wantwait.share, found app.wantwait'),
+  ]);
 });
 
 test('reports a library permission that the manifest neither declares nor removes', () => {
   project.replaceInFile(MANIFEST_PATH, /<uses-permission[^>]*ACCESS_WIFI_STATE[^>]*>/, '');
 
-  expect(findProblems()).toEqual([expect.stringContaining('ACCESS_WIFI_STATE of @react-native-community/netinfo')]);
+  expect(findProblems()).toEqual([
+    expect.stringContaining('ACCESS_WIFI_STATE of @react-native-community/netinfo'),
+  ]);
 });

@@ -5,8 +5,14 @@ import { listProjectFiles, readProjectFile } from '../projectFiles';
 
 export function findKotlinPackageProblems(projectRoot: string): string[] {
   return listProjectFiles(projectRoot, 'android/app/src', ['.kt']).flatMap(filePath => {
-    const expectedPackage = path.dirname(filePath).replace(/^.*?\/java\//, '').replaceAll('/', '.');
-    const [actualPackage] = findCaptures(readProjectFile(projectRoot, filePath), /^package (\S+)/gm);
+    const expectedPackage = path
+      .dirname(filePath)
+      .replace(/^.*?\/java\//, '')
+      .replaceAll('/', '.');
+    const [actualPackage] = findCaptures(
+      readProjectFile(projectRoot, filePath),
+      /^package (\S+)/gm,
+    );
     return actualPackage === expectedPackage
       ? []
       : [`${filePath}: expected package ${expectedPackage}, found ${actualPackage}`];

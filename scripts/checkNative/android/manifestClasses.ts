@@ -4,8 +4,13 @@ import { APP_GRADLE_PATH, KOTLIN_DIRECTORY, MANIFEST_PATH } from './androidPaths
 
 /** A name that starts with a dot is relative to the namespace. Other names belong to libraries. */
 export function findManifestClassProblems(projectRoot: string): string[] {
-  const [namespace] = findCaptures(readProjectFile(projectRoot, APP_GRADLE_PATH), /namespace = "(.+)"/g);
-  const declaredClassNames = readProjectFiles(projectRoot, KOTLIN_DIRECTORY, ['.kt']).flatMap(listQualifiedClassNames);
+  const [namespace] = findCaptures(
+    readProjectFile(projectRoot, APP_GRADLE_PATH),
+    /namespace = "(.+)"/g,
+  );
+  const declaredClassNames = readProjectFiles(projectRoot, KOTLIN_DIRECTORY, ['.kt']).flatMap(
+    listQualifiedClassNames,
+  );
   return findCaptures(readProjectFile(projectRoot, MANIFEST_PATH), /android:name="(\.[\w.]+)"/g)
     .map(relativeName => `${namespace}${relativeName}`)
     .filter(className => !declaredClassNames.includes(className))

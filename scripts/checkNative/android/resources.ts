@@ -38,5 +38,7 @@ function listDefinedResources(projectRoot: string, filePath: string): string[] {
 
 /** The R class spells the dots of a name as underscores. */
 function matchResources(text: string, pattern: RegExp): string[] {
-  return [...text.matchAll(pattern)].map(([, type, name]) => `${type}/${name}`.replaceAll('.', '_'));
+  return [...text.matchAll(pattern)].map(([, type, name]) =>
+    `${type}/${name}`.replaceAll('.', '_'),
+  );
 }

@@ -1,7 +1,7 @@
-import { XMLValidator } from 'fast-xml-parser';
 import plist, { type PlistObject } from 'plist';
 
 import { readProjectFile } from '../projectFiles';
+import { validateXmlFile } from '../validateXmlFile';
 import { hasProjectFile, listIosFiles } from './iosFiles';
 
 const PROPERTY_LIST_EXTENSIONS = ['.plist', '.entitlements', '.xcprivacy'];
@@ -9,14 +9,13 @@ const XML_EXTENSIONS = [...PROPERTY_LIST_EXTENSIONS, '.storyboard', '.xcscheme']
 
 export function findPropertyListProblems(projectRoot: string): string[] {
   return listIosFiles(projectRoot, XML_EXTENSIONS).flatMap(filePath => {
-    const xml = readProjectFile(projectRoot, filePath);
-    const validation = XMLValidator.validate(xml);
-    if (validation !== true) {
-      return [`${filePath}:${validation.err.line}: ${validation.err.msg}`];
+    const syntaxError = validateXmlFile(projectRoot, filePath);
+    if (syntaxError !== null) {
+      return [syntaxError];
     }
     if (PROPERTY_LIST_EXTENSIONS.some(extension => filePath.endsWith(extension))) {
       try {
-        plist.parse(xml);
+        readPropertyList(projectRoot, filePath);
       } catch (error) {
         return [`${filePath}: ${String(error)}`];
       }
