@@ -3,7 +3,7 @@ import type { Result } from '../domain/result';
 export const FETCH_TIMEOUT_MS = 10_000;
 export const MAX_RESPONSE_BYTES = 8 * 1024 * 1024;
 
-export interface FetchedPage {
+interface FetchedPage {
   html: string;
   /** The URL after redirects. */
   url: string;

@@ -5,7 +5,7 @@ import { mergeHolds, type AvailablePhotos } from './mergeHolds';
 import { mergePricePoints } from './mergePricePoints';
 import { mergeRecords } from './mergeRecords';
 
-export interface ImportCounts {
+interface ImportCounts {
   addedHolds: number;
   addedGoals: number;
   addedPhotos: number;

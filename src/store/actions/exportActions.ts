@@ -11,7 +11,7 @@ import type { StoreContext } from '../storeContext';
 const JSON_MIME_TYPE = 'application/json';
 const ZIP_MIME_TYPE = 'application/zip';
 
-export type ExportError = 'jsonTooLarge' | 'archiveTooLarge';
+type ExportError = 'jsonTooLarge' | 'archiveTooLarge';
 
 export interface ExportOptions {
   includePhotos: boolean;
