@@ -23,8 +23,8 @@ body {
 }
 #panel {
   box-sizing: border-box;
-  width: 440px;
-  max-height: calc(100vh - 40px);
+  width: 520px;
+  height: clamp(568px, 100vh - 40px, 844px);
   overflow-y: auto;
   padding: 24px;
   border-radius: 24px;
@@ -50,7 +50,8 @@ label {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  min-height: 34px;
+  min-height: 32px;
+  margin-bottom: 4px;
 }
 button,
 select,
@@ -65,6 +66,10 @@ input[type='number'] {
 button {
   margin: 0 6px 6px 0;
   cursor: pointer;
+}
+select {
+  width: 150px;
+  border-right: 10px solid transparent;
 }
 button:hover {
   background: #ffeedc;

@@ -6,16 +6,20 @@ import { BrandMark } from '../../src/components/BrandMark';
 import { IconButton } from '../../src/components/IconButton';
 import { Touchable } from '../../src/components/Touchable';
 import { i18n } from '../../src/libs/i18n/i18n';
-import { LIGHT_COLORS } from '../../src/libs/theme';
+import { LIGHT_COLORS, MIN_TOUCH_SIZE } from '../../src/libs/theme';
 import type { FakeNotifier } from '../../test/support/fakeNotifier';
 import type { FakeDevice } from '../fakes/fakeDevice';
+
+const BANNER_MARGIN = 6;
+const BANNER_HEIGHT = 68;
+export const BANNER_BOTTOM_Y = BANNER_MARGIN + BANNER_HEIGHT;
 
 interface NotificationBannerProps {
   device: FakeDevice;
   notifier: FakeNotifier;
 }
 
-/** Shows the latest delivered notification over the status bar area, clear of the app's header. */
+/** Shows the latest delivered notification over the status bar. */
 export function NotificationBanner({
   device,
   notifier,
@@ -27,7 +31,7 @@ export function NotificationBanner({
   const textProps = { variant: 'footnote', allowFontScaling: false } as const;
   return (
     <View role="status" aria-label="Notification" style={styles.banner}>
-      <BrandMark size={24} />
+      <BrandMark size={30} />
       <Touchable onPress={() => notifier.pressNotification(notification)} style={styles.texts}>
         <AppText {...textProps} weight="semibold">
           {notification.title}
@@ -40,6 +44,7 @@ export function NotificationBanner({
         <Touchable
           aria-label="Notification action"
           onPress={() => notifier.pressSkipAction(notification)}
+          style={styles.action}
         >
           <AppText {...textProps} weight="semibold" color="accentText">
             {i18n.t('notifications:skipAction')}
@@ -59,15 +64,17 @@ export function NotificationBanner({
 const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
-    top: 6,
-    left: 10,
-    right: 10,
-    paddingStart: 12,
-    borderRadius: 22,
+    top: BANNER_MARGIN,
+    left: BANNER_MARGIN,
+    right: BANNER_MARGIN,
+    height: BANNER_HEIGHT,
+    paddingStart: 14,
+    borderRadius: 28,
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: LIGHT_COLORS.surface,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+    boxShadow: '0 2px 12px rgba(0, 0, 0, 0.18)',
   },
-  texts: { flex: 1, marginHorizontal: 8 },
+  texts: { flex: 1, height: '100%', marginHorizontal: 10, justifyContent: 'center' },
+  action: { minWidth: MIN_TOUCH_SIZE, height: '100%', justifyContent: 'center' },
 });

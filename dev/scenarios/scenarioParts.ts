@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time/duration';
 import { buildBoughtHold, buildHold, buildSkippedHold } from '../../test/support/builders';
 import { SAMPLE_PRODUCTS, type SampleProduct } from '../samples/sampleProducts';
 
-export function getProductFields({
+function getProductFields({
   title,
   price,
   category,

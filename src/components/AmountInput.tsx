@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, Text, View, type TextInput } from 'react-native';
 import { getCurrency } from '../domain/money/currency';
 import { formatAmountParts } from '../domain/money/formatAmount';
 import { normalizeNumericText } from '../domain/money/normalizeNumericText';
 import { parsePriceInput } from '../domain/money/parsePriceInput';
+import { useContentWidth } from '../libs/hooks/useContentWidth';
 import { useFormatter } from '../libs/hooks/useFormatter';
-import { AMOUNT_FONT_SIZE, FONT_FAMILIES, SCREEN_MARGIN, useColors } from '../libs/theme';
+import { AMOUNT_FONT_SIZE, FONT_FAMILIES, useColors } from '../libs/theme';
 import { AppTextInput } from './AppTextInput';
 import { DIGIT_WIDTH_EM, LargeAmount, MINOR_PART_SCALE } from './LargeAmount';
 
@@ -37,7 +38,7 @@ export function AmountInput({
 }: AmountInputProps): ReactElement {
   const colors = useColors();
   const { locale } = useFormatter();
-  const availableWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const availableWidth = useContentWidth();
   const [isFocused, setIsFocused] = useState(false);
   const amount = parsePriceInput(text, currency, locale);
   const isFormatted = !isFocused && (amount.ok || text === '');

@@ -1,24 +1,13 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import {
-  DARK_COLORS,
-  MAX_FONT_SCALES,
-  TEXT_STYLES,
-  useColors,
-  type ColorName,
-} from '../libs/theme';
+import { DARK_COLORS, MAX_FONT_SCALES, TEXT_STYLES, useColors } from '../libs/theme';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
-  color?: ColorName;
 }
 
 /** A TextInput in the theme's type and colors, without a frame. */
-export function AppTextInput({
-  color = 'textPrimary',
-  style,
-  ...inputProps
-}: AppTextInputProps): ReactElement {
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
   const colors = useColors();
   return (
     <TextInput
@@ -26,7 +15,7 @@ export function AppTextInput({
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
       keyboardAppearance={colors === DARK_COLORS ? 'dark' : 'light'}
-      style={[styles.input, { color: colors[color] }, style]}
+      style={[styles.input, { color: colors.textPrimary }, style]}
       {...inputProps}
     />
   );

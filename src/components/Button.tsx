@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, useColors, type ColorName } from '../libs/theme';
+import {
+  BUTTON_HEIGHT,
+  MAX_PILL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  useColors,
+  type ColorName,
+} from '../libs/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PlusBadge } from './PlusBadge';
@@ -15,8 +21,6 @@ const VARIANT_COLORS: Record<ButtonVariant, { text: ColorName; fill?: ColorName 
   text: { text: 'textPrimary' },
   dangerText: { text: 'danger' },
 };
-
-const MAX_LABEL_FONT_SCALE = 1.5;
 
 interface ButtonProps {
   label: string;
@@ -65,7 +69,7 @@ export function Button({
         weight="semibold"
         color={text}
         isCentered
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PILL_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, PILL_RADIUS, useColors } from '../libs/theme';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { MAX_PILL_FONT_SCALE, MIN_TOUCH_SIZE, PILL_RADIUS, useColors } from '../libs/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,6 +13,7 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -22,6 +23,7 @@ export function Chip({
   icon,
   trailingIcon,
   accessibilityLabel = label,
+  style,
 }: ChipProps): ReactElement {
   const colors = useColors();
   const textColor = isSelected ? 'background' : 'textPrimary';
@@ -32,7 +34,7 @@ export function Chip({
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={styles.touchArea}
+      style={[styles.touchArea, style]}
     >
       <View
         style={[
@@ -47,6 +49,7 @@ export function Chip({
           weight="semibold"
           color={textColor}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_PILL_FONT_SCALE}
           style={styles.label}
         >
           {label}
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
   },
   option: { minHeight: 38 },

@@ -1,6 +1,7 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSheetDismissal } from '../libs/hooks/useSheetDismissal';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
@@ -26,20 +27,10 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
-  const selectedChoiceRef = useRef<SheetChoice | null>(null);
-
-  function selectChoice(choice: SheetChoice): void {
-    selectedChoiceRef.current = choice;
-    sheetProps.onClose();
-  }
-
-  function runSelectedChoice(): void {
-    selectedChoiceRef.current?.onChoose();
-    selectedChoiceRef.current = null;
-  }
+  const { closeSheetAndRun, onDismissed } = useSheetDismissal(sheetProps.onClose);
 
   return (
-    <Sheet {...sheetProps} onDismissed={runSelectedChoice}>
+    <Sheet {...sheetProps} onDismissed={onDismissed}>
       {message !== undefined && <AppText color="textMuted">{message}</AppText>}
       <View style={styles.buttons}>
         {choices.map(choice => (
@@ -47,7 +38,7 @@ export function ConfirmSheet({
             key={choice.label}
             label={choice.label}
             variant={choice.variant}
-            onPress={() => selectChoice(choice)}
+            onPress={() => closeSheetAndRun(choice.onChoose)}
           />
         ))}
         <Button
@@ -61,5 +52,5 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
-  buttons: { marginTop: 8, gap: 8 },
+  buttons: { marginTop: 4, gap: 8 },
 });

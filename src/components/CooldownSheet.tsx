@@ -53,6 +53,7 @@ function CooldownForm({ cooldownHours, startMs, onSelect }: CooldownFormProps): 
             label={formatCooldown(hours)}
             isSelected={hours === selectedHours}
             onPress={() => setInput(convertToCooldownInput(hours))}
+            style={styles.preset}
           />
         ))}
       </View>
@@ -88,5 +89,6 @@ function CooldownForm({ cooldownHours, startMs, onSelect }: CooldownFormProps): 
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 2 },
-  footer: { marginTop: 8, gap: 8 },
+  preset: { flexGrow: 1, minWidth: '31%' },
+  footer: { marginTop: 4, gap: 8 },
 });

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { searchCurrencies } from '../domain/money/searchCurrencies';
 import { SCREEN_MARGIN } from '../libs/theme';
 import { AppText } from './AppText';
+import { BottomInset } from './BottomInset';
 import { OptionRow } from './OptionRow';
 import { SearchField } from './SearchField';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
@@ -55,6 +56,7 @@ function CurrencyList({ selectedCurrency, onSelect }: CurrencyListProps): ReactE
             onPress={() => onSelect(code)}
           />
         )}
+        ListFooterComponent={BottomInset}
         ListEmptyComponent={
           <AppText color="textMuted" isCentered style={styles.noMatch}>
             {t('currency.noMatch')}

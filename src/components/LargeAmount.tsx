@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, useWindowDimensions } from 'react-native';
+import { Text } from 'react-native';
 import { formatAmountParts } from '../domain/money/formatAmount';
+import { useContentWidth } from '../libs/hooks/useContentWidth';
 import { useFormatter } from '../libs/hooks/useFormatter';
-import { AMOUNT_FONT_SIZE, FONT_FAMILIES, SCREEN_MARGIN, useColors } from '../libs/theme';
+import { AMOUNT_FONT_SIZE, FONT_FAMILIES, useColors } from '../libs/theme';
 
 /** The symbol and the decimals, relative to the integer. */
 export const MINOR_PART_SCALE = 0.56;
@@ -34,7 +35,7 @@ export function LargeAmount({
   const { t } = useTranslation();
   const colors = useColors();
   const { locale, formatAmount } = useFormatter();
-  const { width: windowWidth } = useWindowDimensions();
+  const contentWidth = useContentWidth();
 
   const { prefix, integer, fraction, suffix } = formatAmountParts(
     displayedAmountMinor,
@@ -43,7 +44,7 @@ export function LargeAmount({
   );
   const widthEm =
     DIGIT_WIDTH_EM * (integer.length + MINOR_PART_SCALE * (prefix + fraction + suffix).length);
-  const fontSize = Math.min(maxFontSize, (maxWidth ?? windowWidth - 2 * SCREEN_MARGIN) / widthEm);
+  const fontSize = Math.min(maxFontSize, (maxWidth ?? contentWidth) / widthEm);
   const integerStyle = {
     fontFamily: FONT_FAMILIES.bold,
     fontSize,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Icon } from './Icon';
+import { RadioIcon } from './RadioIcon';
 import { getRowLabel, RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
@@ -17,10 +17,7 @@ export function OptionRow({ isSelected, onPress, ...content }: OptionRowProps): 
       onPress={() => onPress()}
     >
       <RowContent {...content}>
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          color={isSelected ? 'textPrimary' : 'switchTrack'}
-        />
+        <RadioIcon isSelected={isSelected} />
       </RowContent>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPLIT_ROW_STYLE } from '../libs/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -54,11 +55,6 @@ export function getRowLabel({ label, value, description }: RowContentProps): str
 const styles = StyleSheet.create({
   row: { minHeight: 50, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1, gap: 2 },
-  firstLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
+  firstLine: SPLIT_ROW_STYLE,
   shrinking: { flexShrink: 1 },
 });

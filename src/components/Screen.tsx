@@ -7,23 +7,25 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useClippedEdges } from '../libs/hooks/useClippedEdges';
 import { SCREEN_MARGIN, useColors } from '../libs/theme';
+import { ScrollDividers } from './ScrollDividers';
 
 interface ScreenProps {
   children: ReactNode;
-  /** The tab bar covers the bottom safe area itself. */
-  isInsideTabs?: boolean;
+  /** Leaves the bottom safe area to the tab bar, or to a `BottomInset` in the scrolling content. */
+  extendsToBottom?: boolean;
 }
 
 /** The root of every screen. Its content stays clear of the safe areas and the keyboard. */
-export function Screen({ children, isInsideTabs = false }: ScreenProps): ReactElement {
+export function Screen({ children, extendsToBottom = false }: ScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isInsideTabs ? 0 : insets.bottom,
+    paddingBottom: extendsToBottom ? 0 : insets.bottom,
   };
   return (
     <View style={[styles.fill, padding, { backgroundColor: colors.background }]}>
@@ -37,15 +39,24 @@ export function Screen({ children, isInsideTabs = false }: ScreenProps): ReactEl
 /** The scrolling part of a screen, with the screen margins. */
 export function ScreenBody({
   contentContainerStyle,
+  onLayout,
   ...scrollViewProps
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  const { edges, scrollHandlers } = useClippedEdges();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      style={styles.fill}
-      contentContainerStyle={[styles.body, contentContainerStyle]}
-      {...scrollViewProps}
-    />
+    <ScrollDividers edges={edges}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={[styles.body, contentContainerStyle]}
+        {...scrollViewProps}
+        {...scrollHandlers}
+        onLayout={event => {
+          scrollHandlers.onLayout?.(event);
+          onLayout?.(event);
+        }}
+      />
+    </ScrollDividers>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPLIT_ROW_STYLE } from '../libs/theme';
 import { AppText } from './AppText';
 
 interface SectionHeaderProps {
@@ -23,14 +24,6 @@ export function SectionHeader({ title, detail }: SectionHeaderProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  header: {
-    paddingTop: 16,
-    paddingBottom: 8,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
+  header: { paddingTop: 16, paddingBottom: 8, ...SPLIT_ROW_STYLE },
   text: { flexShrink: 1 },
 });

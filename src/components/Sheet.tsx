@@ -22,7 +22,7 @@ interface SheetProps extends SheetVisibilityProps {
   title: string;
   /** Mounted each time the sheet opens, so their state starts fresh. */
   children: ReactNode;
-  /** Takes the full height and leaves scrolling and margins to the children. */
+  /** Takes the full height and leaves scrolling, margins and the bottom inset to the children. */
   isFullHeight?: boolean;
   /** Called once the sheet is gone. iOS cannot present a picker or another sheet before that. */
   onDismissed?: () => void;
@@ -66,15 +66,16 @@ function SheetPanel({
   const navigation = use(NavigationContext);
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
+  const bottomPadding = isFullHeight ? 0 : insets.bottom;
   const panelStyle = {
     marginTop: insets.top + 12,
-    paddingBottom: insets.bottom,
+    paddingBottom: bottomPadding,
     backgroundColor: colors.background,
   };
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={-bottomPadding}
       style={styles.container}
     >
       <Pressable
@@ -127,5 +128,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
   },
   title: { flex: 1, marginVertical: 8 },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12, gap: 12 },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8, gap: 16 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { CARD_RADIUS, useColors } from '../libs/theme';
+import { CARD_RADIUS, MAX_PILL_FONT_SCALE, useColors } from '../libs/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TONE_COLORS, type Tone } from './tones';
@@ -24,7 +24,13 @@ export function StatusPill({
     <View style={[styles.pill, { backgroundColor: colors[fill] }]}>
       {isLoading && <ActivityIndicator color={colors[text]} style={styles.spinner} />}
       {icon && <Icon name={icon} size={16} color={text} />}
-      <AppText variant="caption" weight="semibold" color={text} style={styles.label}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={text}
+        maxFontSizeMultiplier={MAX_PILL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useAnimatedValue } from '../libs/hooks/useAnimatedValue';
+import { useIsShortWindow } from '../libs/hooks/useIsShortWindow';
 import { FILL_DURATION_MS, useColors } from '../libs/theme';
 import { Icon, type IconName } from './Icon';
 
 const RAY_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface SuccessBurstProps {
   icon?: IconName;
@@ -20,7 +20,7 @@ export function SuccessBurst({
   emoji = null,
 }: SuccessBurstProps): ReactElement {
   const colors = useColors();
-  const size = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 96 : 200;
+  const size = useIsShortWindow() ? 96 : 200;
   const progress = useAnimatedValue(0, 1, FILL_DURATION_MS);
   const burstStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

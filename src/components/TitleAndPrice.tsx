@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hold } from '../domain/hold/hold';
 import { useFormatter } from '../libs/hooks/useFormatter';
-import type { ColorName } from '../libs/theme';
+import { SPLIT_ROW_STYLE, type ColorName } from '../libs/theme';
 import { AppText } from './AppText';
 
 interface TitleAndPriceProps {
@@ -36,12 +36,6 @@ export function TitleAndPrice({
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    rowGap: 2,
-  },
+  line: { ...SPLIT_ROW_STYLE, rowGap: 2 },
   title: { flexShrink: 1 },
 });

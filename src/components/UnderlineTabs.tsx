@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../libs/hooks/useIsNarrowWindow';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, useColors } from '../libs/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -16,8 +17,9 @@ export function UnderlineTabs<Value extends string>({
   onSelect,
 }: UnderlineTabsProps<Value>): ReactElement {
   const colors = useColors();
+  const gap = useIsNarrowWindow() ? 10 : 20;
   return (
-    <View role="tablist" style={[styles.list, { borderColor: colors.border }]}>
+    <View role="tablist" style={[styles.list, { gap, borderColor: colors.border }]}>
       {tabs.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -43,7 +45,7 @@ export function UnderlineTabs<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', gap: 20, borderBottomWidth: 1 },
+  list: { flexDirection: 'row', borderBottomWidth: 1 },
   tab: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

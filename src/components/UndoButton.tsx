@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canUndoDecision } from '../domain/hold/decision';
 import type { Hold } from '../domain/hold/hold';
 import { useAction } from '../libs/hooks/useAction';
 import { useActions } from '../libs/hooks/useAppStore';
-import { useClockValue } from '../libs/hooks/useClockValue';
+import { useCanUndo } from '../libs/hooks/useCanUndo';
 import { Button } from './Button';
 
 /** Shown only while the hold's decision can be undone. */
 export function UndoButton({ hold }: { hold: Hold }): ReactElement | null {
   const { t } = useTranslation();
-  const canUndo = useClockValue(nowMs => canUndoDecision(hold, nowMs));
+  const canUndo = useCanUndo(hold);
   const undoDecision = useAction(useActions().undoDecision);
   return canUndo ? (
     <Button

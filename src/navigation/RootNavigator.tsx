@@ -39,7 +39,6 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="HoldDetail" getComponent={() => HoldDetailScreen} />
             <Stack.Screen name="GoalDetail" getComponent={() => GoalDetailScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
             <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
             <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
@@ -54,6 +53,12 @@ export function RootNavigator(): ReactElement {
         ) : (
           <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
+        {/* The key closes Import when onboarding ends, which leaves Tabs as the only route. */}
+        <Stack.Screen
+          name="Import"
+          navigationKey={isOnboarded ? 'settings' : 'onboarding'}
+          getComponent={() => ImportScreen}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

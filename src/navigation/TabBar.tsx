@@ -1,14 +1,17 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
+import { DoubleTapBlocker } from '../components/DoubleTapBlocker';
 import { Icon } from '../components/Icon';
 import { PlusBadge } from '../components/PlusBadge';
 import { Touchable } from '../components/Touchable';
 import { useTier } from '../libs/hooks/useAppStore';
+import { useIsNarrowWindow } from '../libs/hooks/useIsNarrowWindow';
 import { useOpenCapture } from '../libs/hooks/useOpenCapture';
-import { MIN_TOUCH_SIZE, NARROW_WINDOW_WIDTH, PILL_RADIUS, useColors } from '../libs/theme';
+import { MIN_TOUCH_SIZE, PILL_RADIUS, useColors } from '../libs/theme';
 import type { TabParamList } from './routes';
 
 const TAB_ICONS = {
@@ -22,6 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const colors = useColors();
   const openCapture = useOpenCapture();
+  const isFocused = useIsFocused();
 
   const tabs = state.routes.map((route, index) => (
     <TabButton
@@ -48,6 +52,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         </View>
       </Touchable>
       {tabs.slice(2)}
+      {/* The bar appears where the closing screen had its main button. */}
+      {isFocused && <DoubleTapBlocker />}
     </View>
   );
 }
@@ -61,7 +67,7 @@ interface TabButtonProps {
 function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const { hasAnalytics } = useTier();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const color = isSelected ? 'textPrimary' : 'textMuted';
   return (
     <Touchable
@@ -86,7 +92,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
         {t(`tabs.${name}`)}
       </AppText>
       {name === 'Analytics' && !hasAnalytics && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, isNarrow && styles.narrowBadge]}>
           <PlusBadge />
         </View>
       )}
@@ -105,7 +111,8 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   addButton: {
-    width: 56,
+    width: '74%',
+    maxWidth: 56,
     height: MIN_TOUCH_SIZE,
     borderRadius: PILL_RADIUS,
     alignItems: 'center',
@@ -114,4 +121,5 @@ const styles = StyleSheet.create({
   label: { fontSize: 10.5, letterSpacing: 0.2 },
   narrowLabel: { fontSize: 10, letterSpacing: -0.2 },
   badge: { position: 'absolute', top: 2, end: 0 },
+  narrowBadge: { top: -7 },
 });

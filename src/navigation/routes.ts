@@ -14,10 +14,15 @@ export type PaywallReason =
   | 'ads'
   | 'general';
 
+export interface LabelledCategoryFilter extends CategoryFilter {
+  /** The time range as Analytics shows it. */
+  rangeLabel: string;
+}
+
 export type TabParamList = {
   Home: undefined;
   Goals: undefined;
-  History: { categoryFilter?: CategoryFilter } | undefined;
+  History: { categoryFilter?: LabelledCategoryFilter } | undefined;
   Analytics: undefined;
 };
 

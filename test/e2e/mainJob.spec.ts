@@ -56,12 +56,12 @@ test('skips a hold whose card is dragged to the left', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'You kept $39.00' })).toBeVisible();
 });
 
-test('logs no warning on a tour of the screens', async ({ page }) => {
-  const problems = [];
-  page.on('pageerror', error => problems.push(error.message));
+test('logs no warning while navigating through the screens', async ({ page }) => {
+  const loggedMessages = [];
+  page.on('pageerror', error => loggedMessages.push(error.message));
   page.on(
     'console',
-    message => ['warning', 'error'].includes(message.type()) && problems.push(message.text()),
+    message => ['warning', 'error'].includes(message.type()) && loggedMessages.push(message.text()),
   );
   await openApp(page, 'plus');
 
@@ -83,5 +83,5 @@ test('logs no warning on a tour of the screens', async ({ page }) => {
   await callControl(page, 'setPlusActive', false);
   await pressButtons(page, 'Remove ads', 'Close');
 
-  expect(problems).toEqual([]);
+  expect(loggedMessages).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { HOUR_MS } from '../../src/domain/time/duration';
 import {
   callControl,
   fillNewHold,
@@ -10,7 +11,7 @@ import {
 } from '../support/previewPage';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
-const COOLDOWN_MS = 72 * 60 * 60 * 1000;
+const COOLDOWN_MS = 72 * HOUR_MS;
 
 test('a goal is created, reached by a skip, and still reached after a reload', async ({ page }) => {
   await openApp(page, 'no-holds');

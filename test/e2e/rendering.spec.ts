@@ -9,7 +9,8 @@ function installRenderRecorder() {
 
   function visitFiber(fiber, parentPath) {
     const path = typeof fiber.type === 'function' ? `${parentPath}/${fiber.type.name}` : parentPath;
-    if (fiber.flags & PERFORMED_WORK_FLAG) {
+    // The preview's status bar shows the time, and is no part of the app.
+    if (fiber.flags & PERFORMED_WORK_FLAG && !path.includes('/SystemBars')) {
       window.renderedPaths.push(path);
     }
     const firstChangedChild = fiber.child === fiber.alternate?.child ? null : fiber.child;

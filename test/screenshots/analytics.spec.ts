@@ -9,12 +9,16 @@ import {
   setDeviceState,
 } from '../support/previewPage';
 import { defineScreenshot } from './defineScreenshot';
-
-const plus = { scenario: 'plus' };
-const edgeCases = { scenario: 'edge-cases' };
-const largeDataset = { scenario: 'large-dataset' };
-const noHolds = { scenario: 'no-holds' };
-const largeText = { textScale: '2' };
+import { scrollToText } from './pageLayout';
+import {
+  EDGE_CASES,
+  FREE,
+  FREE_LARGE_TEXT,
+  LARGE_DATASET,
+  NO_HOLDS,
+  PLUS,
+  PLUS_LARGE_TEXT,
+} from './screenshotOptions';
 
 type Step = (page: Page) => Promise<unknown>;
 
@@ -27,12 +31,8 @@ function selectOption(name: string | RegExp): Step {
   return page => pressControl(page, 'radio', name);
 }
 
-function scrollToText(text: string): Step {
-  return page =>
-    page.getByText(text, { exact: true }).evaluate(element => {
-      element.scrollIntoView();
-      new ResizeObserver(() => element.scrollIntoView()).observe(document.body);
-    });
+function showText(text: string): Step {
+  return page => scrollToText(page, text);
 }
 
 function decideFirstHold(choice: string): Step {
@@ -54,43 +54,46 @@ function defineAnalyticsScreenshot(name: string, options, ...steps: Step[]) {
   });
 }
 
-defineAnalyticsScreenshot('month', plus);
-defineAnalyticsScreenshot('month-cards', plus, scrollToText('Aug 2026 – Jan 2027'));
-defineAnalyticsScreenshot('month-end', plus, scrollToText('Night'));
-defineAnalyticsScreenshot('lower-period', plus, selectOption(/, −\$/));
-defineAnalyticsScreenshot('week', plus, showWeeks);
-defineAnalyticsScreenshot('running-total', plus, selectOption('Running total'));
+defineAnalyticsScreenshot('month', PLUS);
+defineAnalyticsScreenshot('month-cards', PLUS, showText('Aug 2026 – Jan 2027'));
+defineAnalyticsScreenshot('month-end', PLUS, showText('Night'));
+defineAnalyticsScreenshot('lower-period', PLUS, selectOption(/, −\$/));
+defineAnalyticsScreenshot('week', PLUS, showWeeks);
+defineAnalyticsScreenshot('running-total', PLUS, selectOption('Running total'));
 defineAnalyticsScreenshot(
   'no-decisions-in-range',
-  plus,
+  PLUS,
   showWeeks,
   page => setDeviceState(page, { scheduledNotifications: [] }),
   page => callControl(page, 'advanceClock', 60 * DAY_MS),
 );
 
-defineAnalyticsScreenshot('locked', { scenario: 'free' });
-defineAnalyticsScreenshot('empty', noHolds, activatePlus);
-defineAnalyticsScreenshot('one-skip', noHolds, activatePlus, decideFirstHold('Skip it'));
-defineAnalyticsScreenshot('only-bought', noHolds, activatePlus, decideFirstHold('Buy it'));
+defineAnalyticsScreenshot('locked', FREE);
+defineAnalyticsScreenshot('empty', NO_HOLDS, activatePlus);
+defineAnalyticsScreenshot('one-skip', NO_HOLDS, activatePlus, decideFirstHold('Skip it'));
+defineAnalyticsScreenshot('only-bought', NO_HOLDS, activatePlus, decideFirstHold('Buy it'));
 
-defineAnalyticsScreenshot('years', largeDataset, showEarlier, showEarlier);
-defineAnalyticsScreenshot('years-end', largeDataset, scrollToText('Biggest skip'));
-defineAnalyticsScreenshot('largest-amounts', edgeCases);
-defineAnalyticsScreenshot('largest-amounts-end', edgeCases, scrollToText('Skip rate'));
+defineAnalyticsScreenshot('years', LARGE_DATASET, showEarlier, showEarlier);
+defineAnalyticsScreenshot('category-in-history', LARGE_DATASET, showEarlier, page =>
+  pressButtons(page, /^Clothes/),
+);
+defineAnalyticsScreenshot('years-end', LARGE_DATASET, showText('Biggest skip'));
+defineAnalyticsScreenshot('largest-amounts', EDGE_CASES);
+defineAnalyticsScreenshot('largest-amounts-end', EDGE_CASES, showText('Skip rate'));
 defineAnalyticsScreenshot(
   'de-DE',
-  { ...edgeCases, locale: 'de-DE' },
+  { ...EDGE_CASES, locale: 'de-DE' },
   selectOption('EUR'),
   showWeeks,
 );
 defineAnalyticsScreenshot(
   'ja-JP',
-  { ...edgeCases, locale: 'ja-JP' },
+  { ...EDGE_CASES, locale: 'ja-JP' },
   selectOption('JPY'),
   showWeeks,
 );
 
-defineAnalyticsScreenshot('large-text', { ...plus, ...largeText }, showWeeks);
-defineAnalyticsScreenshot('large-text-cards', { ...plus, ...largeText }, scrollToText('Skip rate'));
-defineAnalyticsScreenshot('large-text-end', { ...plus, ...largeText }, scrollToText('Night'));
-defineAnalyticsScreenshot('large-text-locked', { scenario: 'free', ...largeText });
+defineAnalyticsScreenshot('large-text', PLUS_LARGE_TEXT, showWeeks);
+defineAnalyticsScreenshot('large-text-cards', PLUS_LARGE_TEXT, showText('Skip rate'));
+defineAnalyticsScreenshot('large-text-end', PLUS_LARGE_TEXT, showText('Night'));
+defineAnalyticsScreenshot('large-text-locked', FREE_LARGE_TEXT);

@@ -1,5 +1,7 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { openApp } from '../support/previewPage';
+import { listUndersizedControls } from './pageLayout';
+import type { ScreenshotOptions } from './screenshotOptions';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const START_TIME = new Date('2027-01-09T09:41:00-05:00');
@@ -9,13 +11,10 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 
-interface ScreenshotOptions {
-  scenario: string;
-  locale?: string;
-  textScale?: string;
-}
-
-/** Saves `NAME.WIDTH-SCHEME.png` of the state that `reachState` leaves, in each size and scheme. */
+/**
+ * Saves `NAME.WIDTH-SCHEME.png` of the state that `reachState` leaves, in each size and scheme,
+ * and checks the size of its touch targets.
+ */
 export function defineScreenshot(
   name: string,
   { scenario, ...parameters }: ScreenshotOptions,
@@ -35,6 +34,7 @@ export function defineScreenshot(
           path: `${OUTPUT_DIRECTORY}/${name}.${viewport.width}-${colorScheme}.png`,
         });
       }
+      expect.soft(await listUndersizedControls(page)).toEqual([]);
     }
   });
 }

@@ -1,10 +1,14 @@
 import { getField, openTab, pressButtons, pressControl } from '../support/previewPage';
 import { defineScreenshot } from './defineScreenshot';
+import {
+  EDGE_CASES,
+  FREE,
+  NO_HOLDS,
+  PLUS,
+  PLUS_EXPIRED,
+  PLUS_LARGE_TEXT,
+} from './screenshotOptions';
 
-const plus = { scenario: 'plus' };
-const noHolds = { scenario: 'no-holds' };
-const edgeCases = { scenario: 'edge-cases' };
-const largeText = { ...plus, textScale: '2' };
 const TRIP = /^Lisbon trip/;
 
 function defineGoalScreenshot(name, options, buttonNames = [], reachState?) {
@@ -21,32 +25,28 @@ async function fillGoalForm(page) {
   await pressControl(page, 'radio', '🚲');
 }
 
-defineGoalScreenshot('goals', plus);
-defineGoalScreenshot('goals-empty', noHolds);
-defineGoalScreenshot('goals-free', { scenario: 'free' });
-defineGoalScreenshot('goals-edge-cases', edgeCases);
-defineGoalScreenshot('goals-large-text', largeText);
-defineGoalScreenshot('goals-de', { ...plus, locale: 'de-DE' });
-defineGoalScreenshot('goals-archived', plus, [TRIP, 'Archive', 'Archive goal', 'Back']);
+defineGoalScreenshot('goals', PLUS);
+defineGoalScreenshot('goals-empty', NO_HOLDS);
+defineGoalScreenshot('goals-free', FREE);
+defineGoalScreenshot('goals-edge-cases', EDGE_CASES);
+defineGoalScreenshot('goals-large-text', PLUS_LARGE_TEXT);
+defineGoalScreenshot('goals-de', { ...PLUS, locale: 'de-DE' });
+defineGoalScreenshot('goals-archived', PLUS, [TRIP, 'Archive', 'Archive goal', 'Back']);
 
-defineGoalScreenshot('goal', plus, [TRIP]);
-defineGoalScreenshot('goal-reached', plus, [/^Guitar lessons/]);
-defineGoalScreenshot('goal-edge-cases', edgeCases, [/^A small house/]);
-defineGoalScreenshot('goal-large-text', largeText, [TRIP]);
-defineGoalScreenshot('goal-ja', { ...plus, locale: 'ja-JP' }, [/^Emergency fund/]);
-defineGoalScreenshot('goal-archiving', plus, [TRIP, 'Archive']);
-defineGoalScreenshot('goal-deleting', plus, [TRIP, 'Delete']);
-defineGoalScreenshot('goal-archived', { scenario: 'plus-expired' }, [
-  TRIP,
-  'Archive',
-  'Archive goal',
-]);
-defineGoalScreenshot('goal-no-skips', noHolds, ['New goal'], async page => {
+defineGoalScreenshot('goal', PLUS, [TRIP]);
+defineGoalScreenshot('goal-reached', PLUS, [/^Guitar lessons/]);
+defineGoalScreenshot('goal-edge-cases', EDGE_CASES, [/^A small house/]);
+defineGoalScreenshot('goal-large-text', PLUS_LARGE_TEXT, [TRIP]);
+defineGoalScreenshot('goal-ja', { ...PLUS, locale: 'ja-JP' }, [/^Emergency fund/]);
+defineGoalScreenshot('goal-archiving', PLUS, [TRIP, 'Archive']);
+defineGoalScreenshot('goal-deleting', PLUS, [TRIP, 'Delete']);
+defineGoalScreenshot('goal-archived', PLUS_EXPIRED, [TRIP, 'Archive', 'Archive goal']);
+defineGoalScreenshot('goal-no-skips', NO_HOLDS, ['New goal'], async page => {
   await fillGoalForm(page);
   await pressButtons(page, 'Save goal', /^New bike/);
 });
 
-defineGoalScreenshot('goal-form', noHolds, ['New goal']);
-defineGoalScreenshot('goal-form-edit', plus, [TRIP, 'Edit']);
-defineGoalScreenshot('goal-form-errors', noHolds, ['New goal', 'Save goal']);
-defineGoalScreenshot('goal-form-large-text', largeText, ['New goal'], fillGoalForm);
+defineGoalScreenshot('goal-form', NO_HOLDS, ['New goal']);
+defineGoalScreenshot('goal-form-edit', PLUS, [TRIP, 'Edit']);
+defineGoalScreenshot('goal-form-errors', NO_HOLDS, ['New goal', 'Save goal']);
+defineGoalScreenshot('goal-form-large-text', PLUS_LARGE_TEXT, ['New goal'], fillGoalForm);

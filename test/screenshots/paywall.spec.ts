@@ -1,11 +1,9 @@
 import { fillNewHold, pressButtons, pressControl, setDeviceState } from '../support/previewPage';
 import { defineScreenshot } from './defineScreenshot';
-
-const free = { scenario: 'free' };
-const largeText = { ...free, textScale: '2' };
+import { FREE, FREE_LARGE_TEXT, PLUS_EXPIRED } from './screenshotOptions';
 
 function definePaywallScreenshot(name, deviceState, reachState?) {
-  defineScreenshot(name, free, async page => {
+  defineScreenshot(name, FREE, async page => {
     await setDeviceState(page, deviceState);
     await pressButtons(page, 'Remove ads');
     await reachState?.(page);
@@ -14,15 +12,15 @@ function definePaywallScreenshot(name, deviceState, reachState?) {
 
 const startTrial = page => pressButtons(page, 'Start free trial');
 
-defineScreenshot('paywall', { scenario: 'plus-expired' }, async page => {
+defineScreenshot('paywall', PLUS_EXPIRED, async page => {
   await fillNewHold(page, 'Kettle', '45');
   await pressButtons(page, 'Save');
 });
-defineScreenshot('paywall-large-text', largeText, page => pressButtons(page, 'Remove ads'));
-defineScreenshot('paywall-large-text-notice', largeText, page =>
+defineScreenshot('paywall-large-text', FREE_LARGE_TEXT, page => pressButtons(page, 'Remove ads'));
+defineScreenshot('paywall-large-text-notice', FREE_LARGE_TEXT, page =>
   pressButtons(page, 'Remove ads', 'Restore'),
 );
-defineScreenshot('paywall-de', { ...free, locale: 'de-DE' }, page =>
+defineScreenshot('paywall-de', { ...FREE, locale: 'de-DE' }, page =>
   pressButtons(page, 'Remove ads'),
 );
 definePaywallScreenshot('paywall-monthly', {}, page => pressControl(page, 'radio', /^Monthly/));
@@ -46,6 +44,6 @@ definePaywallScreenshot('paywall-success', {}, async page => {
 
 definePaywallScreenshot('terms', {}, page => pressButtons(page, 'Terms'));
 definePaywallScreenshot('privacy', {}, page => pressButtons(page, 'Privacy'));
-defineScreenshot('privacy-large-text', largeText, page =>
+defineScreenshot('privacy-large-text', FREE_LARGE_TEXT, page =>
   pressButtons(page, 'Remove ads', 'Privacy'),
 );

@@ -3,10 +3,8 @@ import exportFixture from '../fixtures/exportV1.json';
 import { chooseImportFile, downloadExport } from '../support/previewFiles';
 import { callControl, getField, pressButtons, setDeviceState } from '../support/previewPage';
 import { defineScreenshot } from './defineScreenshot';
-
-const free = { scenario: 'free' };
-const plus = { scenario: 'plus' };
-const largeText = { ...plus, textScale: '2' };
+import { scrollToText } from './pageLayout';
+import { FREE, NO_HOLDS, PLUS, PLUS_LARGE_TEXT } from './screenshotOptions';
 
 const newerHold = { ...exportFixture.holds[0], id: 'watched-headphones', updatedAt: 2e12 };
 const EXPORT_TEXT = JSON.stringify({
@@ -21,68 +19,64 @@ function defineSettingsScreenshot(name, options, reachState?) {
   });
 }
 
-function scrollToText(page, text) {
-  return page.getByText(text, { exact: true }).evaluate(element => element.scrollIntoView());
-}
-
 async function showUnreadableData(page) {
   await setDeviceState(page, { storageFault: 'read' });
   await page.reload();
   await page.getByText('We can’t read your data').waitFor();
 }
 
-defineSettingsScreenshot('settings-free', free);
-defineSettingsScreenshot('settings-plus', plus);
-defineSettingsScreenshot('settings-large-text', largeText);
-defineSettingsScreenshot('settings-de', { ...plus, locale: 'de-DE' });
-defineSettingsScreenshot('settings-ja', { ...plus, locale: 'ja-JP' });
-defineSettingsScreenshot('settings-data', free, async page => {
+defineSettingsScreenshot('settings-free', FREE);
+defineSettingsScreenshot('settings-plus', PLUS);
+defineSettingsScreenshot('settings-large-text', PLUS_LARGE_TEXT);
+defineSettingsScreenshot('settings-de', { ...PLUS, locale: 'de-DE' });
+defineSettingsScreenshot('settings-ja', { ...PLUS, locale: 'ja-JP' });
+defineSettingsScreenshot('settings-data', FREE, async page => {
   await callControl(page, 'setNotificationPermission', 'denied');
   await downloadExport(page);
   await scrollToText(page, 'Notifications');
 });
-defineSettingsScreenshot('settings-end', free, async page => {
+defineSettingsScreenshot('settings-end', FREE, async page => {
   await pressButtons(page, 'Restore purchases');
   await scrollToText(page, 'Version');
 });
-defineSettingsScreenshot('settings-sheet-export', free, page => pressButtons(page, 'Export data'));
-defineSettingsScreenshot('settings-sheet-pay', plus, async page => {
+defineSettingsScreenshot('settings-sheet-export', FREE, page => pressButtons(page, 'Export data'));
+defineSettingsScreenshot('settings-sheet-pay', PLUS, async page => {
   await pressButtons(page, /^Hourly pay/);
   await getField(page, 'Pay per hour in USD').fill('21.505');
   await pressButtons(page, 'Save');
 });
-defineSettingsScreenshot('settings-sheet-delete', free, async page => {
+defineSettingsScreenshot('settings-sheet-delete', FREE, async page => {
   await pressButtons(page, 'Delete all data');
   await getField(page, 'Type “DELETE” to confirm').fill('DELETE');
 });
 
-defineSettingsScreenshot('import-start', free, page => pressButtons(page, 'Import data'));
-defineSettingsScreenshot('import-review', plus, page => chooseImportFile(page, EXPORT_TEXT));
-defineSettingsScreenshot('import-de', { scenario: 'no-holds', locale: 'de-DE' }, page =>
+defineSettingsScreenshot('import-start', FREE, page => pressButtons(page, 'Import data'));
+defineSettingsScreenshot('import-review', PLUS, page => chooseImportFile(page, EXPORT_TEXT));
+defineSettingsScreenshot('import-de', { ...NO_HOLDS, locale: 'de-DE' }, page =>
   chooseImportFile(page, EXPORT_TEXT),
 );
-defineSettingsScreenshot('import-large-text', largeText, page =>
+defineSettingsScreenshot('import-large-text', PLUS_LARGE_TEXT, page =>
   chooseImportFile(page, EXPORT_TEXT),
 );
-defineSettingsScreenshot('import-refused', free, page =>
+defineSettingsScreenshot('import-refused', FREE, page =>
   chooseImportFile(page, EXPORT_TEXT.slice(0, 500)),
 );
-defineSettingsScreenshot('import-unchanged', free, async page => {
+defineSettingsScreenshot('import-unchanged', FREE, async page => {
   const download = await downloadExport(page);
   await chooseImportFile(page, readFileSync(await download.path()));
 });
-defineSettingsScreenshot('import-done', free, async page => {
+defineSettingsScreenshot('import-done', FREE, async page => {
   await chooseImportFile(page, EXPORT_TEXT);
   await pressButtons(page, 'Import');
 });
 
-defineScreenshot('recovery-unreadable', free, showUnreadableData);
-defineScreenshot('recovery-large-text', largeText, showUnreadableData);
-defineScreenshot('recovery-sheet-reset', free, async page => {
+defineScreenshot('recovery-unreadable', FREE, showUnreadableData);
+defineScreenshot('recovery-large-text', PLUS_LARGE_TEXT, showUnreadableData);
+defineScreenshot('recovery-sheet-reset', FREE, async page => {
   await showUnreadableData(page);
   await pressButtons(page, 'Reset the app');
 });
-defineScreenshot('recovery-render-error', free, async page => {
+defineScreenshot('recovery-render-error', FREE, async page => {
   // Without this map, the fake photo storage throws while a photo renders.
   await setDeviceState(page, { photoUrisByPath: null });
   await pressButtons(page, /^Decide on/);

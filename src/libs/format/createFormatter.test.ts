@@ -22,6 +22,10 @@ test.each([
   expect(normalizeSpaces(buildFormatter().formatDeadline(timeMs))).toBe(expectedText);
 });
 
+test('keeps a time and its AM or PM on one line', () => {
+  expect(buildFormatter().formatDeadline(getJanuaryTime(9, 12, 41))).toBe('today at 12:41\u00a0PM');
+});
+
 test('follows the 24-hour setting of the phone', () => {
   const { formatDeadline } = buildFormatter({ uses24HourClock: true });
 

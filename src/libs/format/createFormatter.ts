@@ -5,11 +5,10 @@ import { getNumberFormat } from '../../domain/money/numberFormats';
 import type { PriceInputError } from '../../domain/money/parsePriceInput';
 import { getLowerPrice } from '../../domain/priceCheck/priceCheckResult';
 import { getDayStart } from '../../domain/time/calendar';
-import { DAY_MS } from '../../domain/time/duration';
+import { DAY_MS, DAYS_PER_WEEK } from '../../domain/time/duration';
 import type { AppInfo } from '../../services/appInfo.service';
 import { i18n } from '../i18n/i18n';
 
-const DAYS_PER_WEEK = 7;
 const EXAMPLE_AMOUNT = '1299';
 
 /** Amounts and dates in the device's locale. */
@@ -53,6 +52,10 @@ export function createFormatter(
       ? {}
       : { year: 'numeric' };
 
+  // A no-break space keeps "PM" on the line of its time.
+  const formatTime = (timeMs: number): string =>
+    formatDateTime(timeMs, { hour: 'numeric', minute: '2-digit' }).replace(/\s/g, '\u00a0');
+
   const formatDate = (timeMs: number): string =>
     formatDateTime(timeMs, { month: 'long', day: 'numeric', ...getYearOptions(timeMs) });
 
@@ -87,7 +90,7 @@ export function createFormatter(
     },
 
     formatDeadline(timeMs) {
-      const time = formatDateTime(timeMs, { hour: 'numeric', minute: '2-digit' });
+      const time = formatTime(timeMs);
       const dayOffset = getDayOffset(timeMs);
       if (dayOffset === 0 || dayOffset === 1) {
         return i18n.t(dayOffset === 0 ? 'time.todayAt' : 'time.tomorrowAt', { time });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ExportOptions } from '../../store/actions/exportActions';
-import { useAction } from './useAction';
 import { useActions } from './useAppStore';
+import { usePendingAction } from './usePendingAction';
 
 interface DataExport {
   exportData: (options: ExportOptions) => void;
@@ -14,13 +14,11 @@ interface DataExport {
 export function useExport(): DataExport {
   const { t } = useTranslation('transfer');
   const actions = useActions();
-  const [isExporting, setIsExporting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const exportData = useAction(async (options: ExportOptions) => {
+  const [exportData, isExporting] = usePendingAction(async (options: ExportOptions) => {
     setErrorMessage(null);
-    setIsExporting(true);
-    const result = await actions.exportData(options).finally(() => setIsExporting(false));
+    const result = await actions.exportData(options);
     setErrorMessage(result.ok ? null : t(`export.${result.error}`));
   }, t('export.failed'));
 

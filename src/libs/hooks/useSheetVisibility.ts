@@ -10,7 +10,6 @@ interface SheetVisibility {
   sheetProps: SheetVisibilityProps;
 }
 
-/** The state of a sheet that opens over a form. */
 export function useSheetVisibility(): SheetVisibility {
   const notifyForm = use(SheetListenerContext);
   const [isVisible, setIsVisible] = useState(false);

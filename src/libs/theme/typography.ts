@@ -52,3 +52,6 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
 
 /** For text in a bar of fixed height: headers, the tab bar and the ad slot. */
 export const MAX_BAR_FONT_SCALE = 1.2;
+
+/** For the label of a button, chip or pill, which should stay on one line. */
+export const MAX_PILL_FONT_SCALE = 1.5;

@@ -42,6 +42,7 @@ export function AnalyticsContent({ displayCurrency }: { displayCurrency: string 
 
   const { currency, currencies, range, topCategories, largestSkip, captureHistogram } = analytics;
   const periodFormatter = createPeriodFormatter(formatter, unit, nowMs);
+  const rangeLabel = periodFormatter.formatRange(range);
   return (
     <ScreenBody>
       <ChartControls unit={unit} mode={mode} onSelectUnit={setUnit} onSelectMode={setMode} />
@@ -61,12 +62,12 @@ export function AnalyticsContent({ displayCurrency }: { displayCurrency: string 
       />
       <RangePager
         analytics={analytics}
-        label={periodFormatter.formatRange(range)}
+        label={rangeLabel}
         isCurrentRange={isInRange(nowMs, range)}
         onChange={nextAnchorMs => setAnchorMs(nextAnchorMs === nowMs ? undefined : nextAnchorMs)}
       />
       <DecisionCards analytics={analytics} />
-      {topCategories.length > 0 && <TopCategories analytics={analytics} />}
+      {topCategories.length > 0 && <TopCategories analytics={analytics} rangeLabel={rangeLabel} />}
       {largestSkip !== null && (
         <>
           <SectionHeader title={t('largestSkip')} />

@@ -8,7 +8,7 @@ import {
 import { renderApp, simulateEvent } from '../../../test/support/renderApp';
 import { decideHold, openTab, pressButton, pressControl } from '../../../test/support/userActions';
 
-async function openAnalytics(holds, options = {}) {
+async function renderAnalytics(holds, options = {}) {
   const app = await renderApp({ holds, settings: { isPlus: true }, ...options });
   await openTab(/^Analytics/);
   return app;
@@ -18,7 +18,7 @@ describe('on the free tier', () => {
   const FREE = { settings: { isPlus: false } };
 
   test('shows an example chart and none of the user’s figures', async () => {
-    await openAnalytics([buildSkippedHold()], FREE);
+    await renderAnalytics([buildSkippedHold()], FREE);
 
     expect(screen.getByRole('img', { name: /^Example of a savings chart/ })).toHaveTextContent(
       /Example/,
@@ -27,7 +27,7 @@ describe('on the free tier', () => {
   });
 
   test('shows the figures after a purchase on the Paywall', async () => {
-    await openAnalytics([buildSkippedHold()], FREE);
+    await renderAnalytics([buildSkippedHold()], FREE);
 
     await pressButton('Unlock with Plus');
     await pressButton('Start free trial');
@@ -38,7 +38,7 @@ describe('on the free tier', () => {
 });
 
 test('locks when Plus expires', async () => {
-  const { controls } = await openAnalytics([buildSkippedHold()]);
+  const { controls } = await renderAnalytics([buildSkippedHold()]);
 
   await simulateEvent(() => controls.setPlusActive(false));
 
@@ -47,16 +47,16 @@ test('locks when Plus expires', async () => {
 
 describe('before the first decision', () => {
   test('offers to add a hold when there is none', async () => {
-    await openAnalytics([]);
+    await renderAnalytics([]);
 
-    await pressButton('Add your first hold');
+    await pressButton('Add your first item');
 
     expect(screen.getByLabelText('Price')).toBeOnTheScreen();
   });
 
   test('is empty until a hold is decided', async () => {
-    await openAnalytics([buildReadyHold()]);
-    expect(screen.getByText('Nothing to show yet.')).toBeVisible();
+    await renderAnalytics([buildReadyHold()]);
+    expect(screen.getByText('Nothing to show yet')).toBeVisible();
 
     await pressButton('See your holds');
     await decideHold('Desk lamp', 'Skip it');
@@ -67,13 +67,13 @@ describe('before the first decision', () => {
   });
 
   test('is empty again when the only decision is undone', async () => {
-    await openAnalytics([buildSkippedHold()]);
+    await renderAnalytics([buildSkippedHold()]);
 
     await openTab('History');
     await pressButton('Undo Desk lamp');
     await openTab('Analytics');
 
-    expect(screen.getByText('Nothing to show yet.')).toBeVisible();
+    expect(screen.getByText('Nothing to show yet')).toBeVisible();
   });
 });
 
@@ -88,7 +88,7 @@ describe('with skipped and bought holds', () => {
   ];
 
   test('shows the counts, the amounts, the skip rate and the average of the range', async () => {
-    await openAnalytics(holds);
+    await renderAnalytics(holds);
 
     expect(screen.getByLabelText('Skip rate: 75%, 3 skipped, 1 bought')).toBeVisible();
     expect(screen.getByLabelText('Average skip: $60.00')).toBeVisible();
@@ -97,7 +97,7 @@ describe('with skipped and bought holds', () => {
   });
 
   test('opens the skips of a category and range in History', async () => {
-    await openAnalytics(holds);
+    await renderAnalytics(holds);
 
     await pressButton('Clothes, $160.00, 2 skips');
 
@@ -105,8 +105,17 @@ describe('with skipped and bought holds', () => {
     expect(screen.queryByText(/Cookbook|Sneakers|Parka/)).not.toBeOnTheScreen();
   });
 
+  test('names the year of an earlier range in the History filter', async () => {
+    await renderAnalytics(holds);
+    await pressButton('Earlier months');
+
+    await pressButton(/^Clothes/);
+
+    expect(screen.getByText('Clothes · Feb 2026 – Jul 2026')).toBeOnTheScreen();
+  });
+
   test('opens the skips of a tag in History', async () => {
-    await openAnalytics(holds);
+    await renderAnalytics(holds);
 
     await pressButton('#books, $20.00, 1 skip');
 
@@ -114,7 +123,7 @@ describe('with skipped and bought holds', () => {
   });
 
   test('opens the biggest skip', async () => {
-    await openAnalytics(holds);
+    await renderAnalytics(holds);
 
     await pressButton('Rain jacket, $145.00, January 9');
 
@@ -124,7 +133,7 @@ describe('with skipped and bought holds', () => {
 });
 
 test('shows no skip figures when everything was bought', async () => {
-  await openAnalytics([buildBoughtHold()]);
+  await renderAnalytics([buildBoughtHold()]);
 
   expect(screen.getByText('Nothing skipped in these months')).toBeVisible();
   expect(screen.getByLabelText('Skip rate: 0%, 0 skipped, 1 bought')).toBeVisible();
@@ -132,7 +141,7 @@ test('shows no skip figures when everything was bought', async () => {
 });
 
 test('points to other ranges when the current one has no decision', async () => {
-  await openAnalytics([buildSkippedHold({ decidedAt: Date.parse('2025-05-01T12:00') })]);
+  await renderAnalytics([buildSkippedHold({ decidedAt: Date.parse('2025-05-01T12:00') })]);
 
   expect(screen.getByText(/^No decisions in these months/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Earlier months' })).toBeEnabled();
@@ -142,13 +151,13 @@ describe('currencies', () => {
   const holds = [buildSkippedHold(), buildSkippedHold({ currency: 'JPY', price: 8800 })];
 
   test('has no currency switch for a single currency', async () => {
-    await openAnalytics([buildSkippedHold()]);
+    await renderAnalytics([buildSkippedHold()]);
 
     expect(screen.queryByRole('radio', { name: 'USD' })).not.toBeOnTheScreen();
   });
 
   test('switches every figure to the selected currency', async () => {
-    await openAnalytics(holds);
+    await renderAnalytics(holds);
     expect(screen.getByRole('radio', { name: 'USD' })).toBeChecked();
 
     await pressControl('radio', 'JPY');
@@ -158,7 +167,7 @@ describe('currencies', () => {
   });
 
   test('follows a change of the display currency', async () => {
-    const { store } = await openAnalytics(holds);
+    const { store } = await renderAnalytics(holds);
 
     await simulateEvent(() => store.actions.updatePreferences({ currency: 'JPY' }));
 
@@ -174,20 +183,20 @@ describe('holds by weekday and time of day', () => {
   ];
 
   test('names the most frequent weekday and time', async () => {
-    await openAnalytics(holds);
+    await renderAnalytics(holds);
 
     expect(screen.getByText('Friday evenings')).toBeVisible();
     expect(screen.getByText('You added 2 of your 3 holds then.')).toBeVisible();
   });
 
   test('names only the time of day when the weekdays tie', async () => {
-    await openAnalytics(holds.slice(0, 2));
+    await renderAnalytics(holds.slice(0, 2));
 
     expect(screen.getByText('In the evening')).toBeVisible();
   });
 
   test('claims no pattern for a single hold', async () => {
-    await openAnalytics(holds.slice(0, 1));
+    await renderAnalytics(holds.slice(0, 1));
 
     expect(screen.getByText('No clear pattern yet')).toBeVisible();
   });
@@ -196,7 +205,7 @@ describe('holds by weekday and time of day', () => {
     ['en-US', 'Evening: 1 on Sunday, 2 on Friday'],
     ['en-GB', 'Evening: 2 on Friday, 1 on Sunday'],
   ])('labels a row in the weekday order of %s', async (locale, expectedLabel) => {
-    await openAnalytics(holds, { appInfo: { locale } });
+    await renderAnalytics(holds, { appInfo: { locale } });
 
     expect(screen.getByLabelText(expectedLabel)).toBeVisible();
   });

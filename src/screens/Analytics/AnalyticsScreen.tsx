@@ -11,7 +11,7 @@ export function AnalyticsScreen(): ReactElement {
   const { hasAnalytics } = useTier();
   const displayCurrency = useAppData(data => data.settings.currency);
   return (
-    <Screen isInsideTabs>
+    <Screen extendsToBottom>
       <TabHeader title={t('tabs.Analytics')} />
       {hasAnalytics ? (
         <AnalyticsContent key={displayCurrency} displayCurrency={displayCurrency} />

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { Analytics } from '../../domain/analytics/computeAnalytics';
 import { useFormatter } from '../../libs/hooks/useFormatter';
+import { useIsNarrowWindow } from '../../libs/hooks/useIsNarrowWindow';
 import type { ColorName } from '../../libs/theme';
 import { SkipRateCard } from './SkipRateCard';
 
@@ -16,58 +17,68 @@ export function DecisionCards({ analytics }: { analytics: Analytics }): ReactEle
   if (skipPercent === null) {
     return <MessageCard message={t(`decisions.none.${unit}`)} />;
   }
-  const boughtFigure = (
-    <Figure label={t('decisions.bought')} value={formatAmount(bought.amountMinor, currency)} />
-  );
+  const hasSkips = averageSkipMinor !== null;
   return (
-    <View style={styles.wrappingRow}>
-      <SkipRateCard skipPercent={skipPercent} decisions={decisions} />
-      {averageSkipMinor === null ? (
-        <>
-          <Card style={styles.card}>{boughtFigure}</Card>
-          <MessageCard message={t('decisions.onlyBought')} />
-        </>
-      ) : (
-        <>
-          <Card style={styles.card}>
-            <Figure
-              label={t('decisions.averageSkip')}
-              value={formatAmount(averageSkipMinor, currency)}
-            />
-          </Card>
-          <Card style={[styles.fullWidth, styles.wrappingRow]}>
-            <View style={styles.column}>
-              <Figure
-                label={t('decisions.skipped')}
-                value={formatAmount(skipped.amountMinor, currency)}
-                color="success"
-              />
-            </View>
-            <View style={styles.column}>{boughtFigure}</View>
-          </Card>
-        </>
-      )}
+    <View style={styles.grid}>
+      <View style={styles.column}>
+        <SkipRateCard skipPercent={skipPercent} decisions={decisions} />
+        {hasSkips && (
+          <FigureCard
+            label={t('decisions.skipped')}
+            value={formatAmount(skipped.amountMinor, currency)}
+            color="success"
+          />
+        )}
+      </View>
+      <View style={styles.column}>
+        {hasSkips && (
+          <FigureCard
+            label={t('decisions.averageSkip')}
+            value={formatAmount(averageSkipMinor, currency)}
+            fillsColumn
+          />
+        )}
+        <FigureCard
+          label={t('decisions.bought')}
+          value={formatAmount(bought.amountMinor, currency)}
+          fillsColumn={!hasSkips}
+        />
+      </View>
+      {!hasSkips && <MessageCard message={t('decisions.onlyBought')} />}
     </View>
   );
 }
 
-interface FigureProps {
+interface FigureCardProps {
   label: string;
   value: string;
   color?: ColorName;
+  /** Grows to the height of the skip rate card beside it. */
+  fillsColumn?: boolean;
 }
 
-function Figure({ label, value, color }: FigureProps): ReactElement {
+function FigureCard({ label, value, color, fillsColumn = false }: FigureCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View accessible aria-label={t('labelledValue', { label, value })}>
+    <Card
+      accessible
+      aria-label={t('labelledValue', { label, value })}
+      style={[styles.card, fillsColumn && styles.fillingCard]}
+    >
       <AppText variant="caption" weight="semibold">
         {label}
       </AppText>
-      <AppText variant="heading" weight="bold" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant={isNarrow ? 'section' : 'heading'}
+        weight="bold"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </AppText>
-    </View>
+    </Card>
   );
 }
 
@@ -82,8 +93,9 @@ function MessageCard({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  card: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  card: { padding: 14 },
+  fillingCard: { flexGrow: 1, justifyContent: 'center' },
   fullWidth: { width: '100%' },
-  column: { minWidth: '45%', flexGrow: 1, flexShrink: 1 },
+  column: { flexGrow: 1, flexShrink: 1, gap: 10 },
 });

@@ -6,8 +6,9 @@ import { Card } from '../../components/Card';
 import { StatusPill } from '../../components/StatusPill';
 import { getMonthStart } from '../../domain/time/calendar';
 import { useClockValue } from '../../libs/hooks/useClockValue';
+import { useContentWidth } from '../../libs/hooks/useContentWidth';
 import { useFormatter } from '../../libs/hooks/useFormatter';
-import { MAX_BAR_FONT_SCALE, SCREEN_MARGIN } from '../../libs/theme';
+import { MAX_BAR_FONT_SCALE } from '../../libs/theme';
 import { ChartLine } from './ChartLine';
 
 /** Only the shape is shown, so it cannot be taken for the user's own savings. */
@@ -18,7 +19,8 @@ const MAX_CHART_HEIGHT = 180;
 export function ExampleChart(): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatDateTime } = useFormatter();
-  const { width, height } = useWindowDimensions();
+  const contentWidth = useContentWidth();
+  const { height } = useWindowDimensions();
   const monthStartMs = useClockValue(getMonthStart);
   const lastIndex = EXAMPLE_AMOUNTS.length - 1;
   return (
@@ -32,7 +34,7 @@ export function ExampleChart(): ReactElement {
       <ChartLine
         amounts={EXAMPLE_AMOUNTS}
         selectedIndex={lastIndex}
-        width={width - 2 * (SCREEN_MARGIN + CARD_PADDING)}
+        width={contentWidth - 2 * CARD_PADDING}
         height={Math.min(MAX_CHART_HEIGHT, height / 5)}
       />
       <View style={styles.months}>

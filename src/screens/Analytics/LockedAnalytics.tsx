@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
+import { FeatureRow } from '../../components/FeatureRow';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
 import { usePaywall } from '../../libs/hooks/usePaywall';
 import { ExampleChart } from './ExampleChart';
@@ -26,10 +26,7 @@ export function LockedAnalytics(): ReactElement {
           {t('locked.title')}
         </AppText>
         {FEATURES.map(({ name, icon }) => (
-          <View key={name} style={styles.feature}>
-            <IconTile icon={icon} />
-            <AppText style={styles.featureText}>{t(`locked.features.${name}`)}</AppText>
-          </View>
+          <FeatureRow key={name} icon={icon} label={t(`locked.features.${name}`)} />
         ))}
       </ScreenBody>
       <ScreenFooter>
@@ -42,6 +39,4 @@ export function LockedAnalytics(): ReactElement {
 const styles = StyleSheet.create({
   body: { paddingTop: 8, justifyContent: 'center', gap: 10 },
   title: { marginTop: 12, marginBottom: 4 },
-  feature: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  featureText: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { MAX_BAR_FONT_SCALE, TEXT_STYLES } from '../../libs/theme';
 import type { ChartPoint } from './chartPoint';
 import { estimateMaxWidth } from './estimateMaxWidth';
 
-const AMOUNT_FONT_SIZE = 40;
+const MAX_AMOUNT_FONT_SIZE = 40;
 /** The mean over an amount's characters, of which the symbol and the decimals are smaller. */
 const MIN_MEAN_AMOUNT_FONT_SIZE = 26;
 const PILL_PADDING_AND_GAP = 32;
@@ -47,7 +47,7 @@ export function PeriodHeadline({
           amountMinor={amountMinor}
           currency={currency}
           label={headline}
-          maxFontSize={AMOUNT_FONT_SIZE}
+          maxFontSize={MAX_AMOUNT_FONT_SIZE}
           maxWidth={isInline ? inlineWidth : width}
         />
         <StatusPill label={changeText} tone={changeMinor > 0 ? 'success' : 'neutral'} />

@@ -14,7 +14,7 @@ const HOLDS = Object.entries({
   '2027-01-03': 41_200,
 }).map(([date, price]) => buildSkippedHold({ decidedAt: Date.parse(`${date}T12:00`), price }));
 
-async function openChart(options = {}) {
+async function renderChart(options = {}) {
   const app = await renderApp({ holds: HOLDS, settings: { isPlus: true }, ...options });
   await openTab('Analytics');
   return app;
@@ -26,14 +26,14 @@ function dragAcrossChart(xCoordinates) {
 }
 
 test('starts with the current month and its increase', async () => {
-  await openChart();
+  await renderChart();
 
   expect(screen.getByLabelText('Saved in January: $412.00')).toBeVisible();
   expect(screen.getByText('+$158.00 vs December')).toHaveStyle({ color: LIGHT_COLORS.success });
 });
 
 test('states every period in an accessible label', async () => {
-  await openChart();
+  await renderChart();
 
   const periods = within(screen.getByLabelText('Savings chart')).getAllByRole('radio');
 
@@ -49,7 +49,7 @@ test('states every period in an accessible label', async () => {
 
 describe('selection', () => {
   test('follows a press on a period', async () => {
-    await openChart();
+    await renderChart();
 
     await pressControl('radio', /^Saved in November/);
 
@@ -58,7 +58,7 @@ describe('selection', () => {
   });
 
   test('shows a decrease in the neutral color', async () => {
-    await openChart();
+    await renderChart();
 
     await pressControl('radio', /^Saved in December/);
 
@@ -66,7 +66,7 @@ describe('selection', () => {
   });
 
   test('stops at the first period when a drag leaves the chart', async () => {
-    await openChart();
+    await renderChart();
 
     await dragAcrossChart([300, 100, -500]);
 
@@ -74,7 +74,7 @@ describe('selection', () => {
   });
 
   test('follows a press after a drag has ended', async () => {
-    await openChart();
+    await renderChart();
     await dragAcrossChart([300, 100, 0]);
     await simulateEvent(() => jest.runOnlyPendingTimers());
 
@@ -84,7 +84,7 @@ describe('selection', () => {
   });
 
   test('plays one haptic for a drag within one period', async () => {
-    const { device } = await openChart();
+    const { device } = await renderChart();
 
     await dragAcrossChart([2, 4, 6, 8, 10]);
 
@@ -94,7 +94,7 @@ describe('selection', () => {
 
 describe('running total', () => {
   test('ends at Money Saved', async () => {
-    await openChart();
+    await renderChart();
 
     await pressControl('radio', 'Running total');
 
@@ -102,7 +102,7 @@ describe('running total', () => {
   });
 
   test('keeps the selected period', async () => {
-    await openChart();
+    await renderChart();
     await pressControl('radio', /^Saved in November/);
 
     await pressControl('radio', 'Running total');
@@ -113,7 +113,7 @@ describe('running total', () => {
 
 describe('by week', () => {
   test('shows the current week and its change', async () => {
-    await openChart();
+    await renderChart();
 
     await openTab('By week');
 
@@ -122,7 +122,7 @@ describe('by week', () => {
   });
 
   test('counts Sunday in the week before where weeks start on Monday', async () => {
-    await openChart({ appInfo: { locale: 'en-GB' } });
+    await renderChart({ appInfo: { locale: 'en-GB' } });
 
     await openTab('By week');
 
@@ -132,7 +132,7 @@ describe('by week', () => {
 
 describe('earlier periods', () => {
   test('show their own chart and figures', async () => {
-    await openChart();
+    await renderChart();
 
     await pressButton('Earlier months');
 
@@ -142,7 +142,7 @@ describe('earlier periods', () => {
   });
 
   test('end at the first decision', async () => {
-    await openChart();
+    await renderChart();
 
     await pressButton('Earlier months');
     await pressButton('Earlier months');
@@ -152,7 +152,7 @@ describe('earlier periods', () => {
   });
 
   test('keep their end date when the unit changes', async () => {
-    await openChart();
+    await renderChart();
     await pressButton('Earlier months');
 
     await openTab('By week');
@@ -163,7 +163,7 @@ describe('earlier periods', () => {
   test.each(['Later months', /Back to today/])(
     'return to the current range with %s',
     async name => {
-      await openChart();
+      await renderChart();
       await pressButton('Earlier months');
 
       await pressButton(name);
@@ -175,7 +175,7 @@ describe('earlier periods', () => {
 });
 
 test('moves to the new month while the screen is open, also after paging', async () => {
-  const { controls } = await openChart();
+  const { controls } = await renderChart();
   await pressButton('Earlier months');
   await pressButton('Later months');
 
@@ -185,7 +185,7 @@ test('moves to the new month while the screen is open, also after paging', async
 });
 
 test('shows a very large amount in full, and abbreviates it on the axis', async () => {
-  await openChart({ holds: [1, 2, 3].map(() => buildSkippedHold({ price: 999_999_999 })) });
+  await renderChart({ holds: [1, 2, 3].map(() => buildSkippedHold({ price: 999_999_999 })) });
 
   expect(screen.getByLabelText('Saved in January: $29,999,999.97')).toBeVisible();
   expect(screen.getByText('$20M', { includeHiddenElements: true })).toBeOnTheScreen();

@@ -1,12 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { Analytics } from '../../domain/analytics/computeAnalytics';
 import { PERIODS_PER_RANGE } from '../../domain/analytics/periods';
 import type { SeriesMode } from '../../domain/analytics/savingsSeries';
 import { useServices } from '../../libs/hooks/useAppStore';
+import { useContentWidth } from '../../libs/hooks/useContentWidth';
 import { useFormatter } from '../../libs/hooks/useFormatter';
-import { SCREEN_MARGIN } from '../../libs/theme';
 import type { PeriodFormatter } from './createPeriodFormatter';
 import { PeriodHeadline } from './PeriodHeadline';
 import { SavingsChart } from './SavingsChart';
@@ -26,7 +25,7 @@ export function SavingsSection({
   const { t } = useTranslation('analytics');
   const { haptics } = useServices();
   const { formatAmount } = useFormatter();
-  const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const width = useContentWidth();
   const [selectedIndex, setSelectedIndex] = useState(PERIODS_PER_RANGE - 1);
   // Several drag events can arrive before the next render, and must play one haptic.
   const latestIndexRef = useRef(selectedIndex);

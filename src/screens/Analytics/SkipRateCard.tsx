@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ProgressRing } from '../../components/ProgressRing';
 import type { DecisionSummary } from '../../domain/analytics/decisionSummary';
 import { getNumberFormat } from '../../domain/money/numberFormats';
 import { useFormatter } from '../../libs/hooks/useFormatter';
-import { NARROW_WINDOW_WIDTH } from '../../libs/theme';
+import { useIsNarrowWindow } from '../../libs/hooks/useIsNarrowWindow';
 
 interface SkipRateCardProps {
   skipPercent: number;
@@ -17,8 +17,8 @@ interface SkipRateCardProps {
 export function SkipRateCard({ skipPercent, decisions }: SkipRateCardProps): ReactElement {
   const { t } = useTranslation('analytics');
   const { formatPercent, locale } = useFormatter();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const ringSize = isNarrow ? 48 : 62;
+  const isNarrow = useIsNarrowWindow();
+  const ringSize = isNarrow ? 48 : 58;
   const percent = formatPercent(skipPercent);
   const counts = (['skipped', 'bought'] as const).map(decision =>
     t(`decisions.counts.${decision}`, {
@@ -34,7 +34,7 @@ export function SkipRateCard({ skipPercent, decisions }: SkipRateCardProps): Rea
       <ProgressRing
         progress={skipPercent / 100}
         size={ringSize}
-        strokeWidth={ringSize / 9}
+        strokeWidth={ringSize / 10}
         color="success"
       >
         <AppText

@@ -17,7 +17,12 @@ import type { TabScreenProps } from '../../navigation/routes';
 /** Keeps the bar of a small amount visible beside a very large one. */
 const MIN_BAR_PERCENT = 3;
 
-export function TopCategories({ analytics }: { analytics: Analytics }): ReactElement {
+interface TopCategoriesProps {
+  analytics: Analytics;
+  rangeLabel: string;
+}
+
+export function TopCategories({ analytics, rangeLabel }: TopCategoriesProps): ReactElement {
   const { t } = useTranslation('analytics');
   const navigation = useNavigation<TabScreenProps<'Analytics'>['navigation']>();
   const { formatAmount } = useFormatter();
@@ -30,7 +35,7 @@ export function TopCategories({ analytics }: { analytics: Analytics }): ReactEle
         const name = formatCategoryName(category);
         const amount = formatAmount(amountMinor, currency);
         const skipCount = t('categories.skipCount', { count: holdCount });
-        const categoryFilter = { category, currency, ...range };
+        const categoryFilter = { category, currency, ...range, rangeLabel };
         return (
           <Touchable
             key={category}

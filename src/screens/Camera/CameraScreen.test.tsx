@@ -3,7 +3,7 @@ import { renderApp, simulateEvent } from '../../../test/support/renderApp';
 import { flushPromises } from '../../../test/support/testEnvironment';
 import { fillNewHold, pressButton } from '../../../test/support/userActions';
 
-async function openCamera(device = {}) {
+async function renderCamera(device = {}) {
   const app = await renderApp({ device });
   await fillNewHold('Desk lamp', '39');
   await pressButton('Photo, Add');
@@ -12,7 +12,7 @@ async function openCamera(device = {}) {
 }
 
 test('saves the retaken photo with the hold, and leaves no other file', async () => {
-  const { store, device } = await openCamera();
+  const { store, device } = await renderCamera();
 
   await pressButton('Take photo');
   await pressButton('Retake');
@@ -27,7 +27,7 @@ test('saves the retaken photo with the hold, and leaves no other file', async ()
 });
 
 test('deletes a photo that is abandoned', async () => {
-  const { device } = await openCamera();
+  const { device } = await renderCamera();
 
   await pressButton('Take photo');
   await pressButton('Close');
@@ -37,7 +37,7 @@ test('deletes a photo that is abandoned', async () => {
 });
 
 test('deletes a photo that the camera returns after the screen has closed', async () => {
-  const { device } = await openCamera();
+  const { device } = await renderCamera();
 
   fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
@@ -47,7 +47,7 @@ test('deletes a photo that the camera returns after the screen has closed', asyn
 });
 
 test('stops the camera while the app is in the background', async () => {
-  const { controls } = await openCamera();
+  const { controls } = await renderCamera();
 
   await simulateEvent(() => controls.emitAppStateChange('background'));
   expect(screen.queryByTestId('camera-feed')).toBeNull();
@@ -57,7 +57,7 @@ test('stops the camera while the app is in the background', async () => {
 });
 
 test('links to system settings after a denial, and starts once the permission is granted', async () => {
-  const { controls, device } = await openCamera({ permissionAnswer: 'denied' });
+  const { controls, device } = await renderCamera({ permissionAnswer: 'denied' });
   expect(screen.getByText('Camera access is off')).toBeVisible();
 
   await pressButton('Open settings');
@@ -69,7 +69,7 @@ test('links to system settings after a denial, and starts once the permission is
 });
 
 test('says that there is no camera, and goes back to the form', async () => {
-  await openCamera({ hasCamera: false });
+  await renderCamera({ hasCamera: false });
   expect(screen.getByText('No camera available')).toBeVisible();
 
   await pressButton('Go back');

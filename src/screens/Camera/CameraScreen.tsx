@@ -15,7 +15,7 @@ export function CameraScreen({ navigation }: StackScreenProps<'Camera'>): ReactE
   const { linking } = useServices();
   const permission = useCameraPermission();
   const [isUnavailable, setIsUnavailable] = useState(false);
-  const problem = permission === 'denied' ? 'denied' : 'unavailable';
+  const errorCode = permission === 'denied' ? 'denied' : 'unavailable';
 
   function returnPhoto(photoUri: string): void {
     navigation.dispatch(StackActions.popTo('Capture', { photoUri }, { merge: true }));
@@ -28,10 +28,10 @@ export function CameraScreen({ navigation }: StackScreenProps<'Camera'>): ReactE
         <ScreenBody>
           <EmptyState
             icon="camera-outline"
-            title={t(`${problem}.title`)}
-            message={t(`${problem}.message`)}
+            title={t(`${errorCode}.title`)}
+            message={t(`${errorCode}.message`)}
           >
-            {problem === 'denied' && (
+            {errorCode === 'denied' && (
               <Button label={t('denied.openSettings')} onPress={() => linking.openAppSettings()} />
             )}
             <Button label={t('goBack')} variant="secondary" onPress={navigation.goBack} />

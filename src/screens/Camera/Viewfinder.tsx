@@ -1,10 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
 import { useAction } from '../../libs/hooks/useAction';
 import { useServices } from '../../libs/hooks/useAppStore';
+import { useContentWidth } from '../../libs/hooks/useContentWidth';
 import { CARD_RADIUS, PILL_RADIUS, SCREEN_MARGIN, useColors } from '../../libs/theme';
 import type { CameraPreviewHandle } from '../../services/camera.service';
 import { useIsScreenActive } from './useIsScreenActive';
@@ -29,7 +30,7 @@ export function Viewfinder({
   const colors = useColors();
   const { camera } = useServices();
   const isScreenActive = useIsScreenActive();
-  const maxHeight = (useWindowDimensions().width - 2 * SCREEN_MARGIN) / PHOTO_ASPECT_RATIO;
+  const maxHeight = useContentWidth() / PHOTO_ASPECT_RATIO;
   const previewRef = useRef<CameraPreviewHandle>(null);
   const { photoUri, setPhotoUri, releasePhoto } = useTemporaryPhoto();
 

@@ -17,7 +17,7 @@ function getErrorMessages() {
   return screen.queryAllByRole('alert').map(alert => alert.props.children);
 }
 
-async function openEdit(hold, options = {}) {
+async function renderEdit(hold, options = {}) {
   const app = await renderApp({ holds: [hold], ...options });
   await pressButton(/^Desk lamp/);
   await pressButton('Edit');
@@ -54,7 +54,7 @@ describe('a new hold', () => {
     ]);
   });
 
-  test('is created once by a double tap on the last free spot', async () => {
+  test('is created once by a double tap when one hold is left under the free limit', async () => {
     const { store } = await renderApp({ holds: Array.from({ length: 4 }, () => buildHold()) });
     await fillNewHold('Garden chair', '59');
     const saveButton = screen.getByRole('button', { name: 'Save' });
@@ -205,7 +205,7 @@ test('no input keeps the focus behind the Paywall', async () => {
 describe('Edit', () => {
   test('changes only the edited field, and returns to the hold', async () => {
     const hold = buildHold({ price: 1255, currency: 'BHD', createdAt: NOW_MS - HOUR_MS });
-    const { store } = await openEdit(hold, { appInfo: { locale: 'de-DE' } });
+    const { store } = await renderEdit(hold, { appInfo: { locale: 'de-DE' } });
 
     await fillField('Title', 'Floor lamp');
     await pressButton('Save');
@@ -215,13 +215,13 @@ describe('Edit', () => {
   });
 
   test('offers no cooldown for a ready hold', async () => {
-    await openEdit(buildReadyHold(), { settings: { isPlus: true } });
+    await renderEdit(buildReadyHold(), { settings: { isPlus: true } });
 
     expect(screen.queryByRole('button', { name: /^Wait/ })).toBeNull();
   });
 
   test('reopens with its changes after process death', async () => {
-    const { restart } = await openEdit(buildHold());
+    const { restart } = await renderEdit(buildHold());
     await fillField('Price', '45');
 
     await restart();
@@ -232,7 +232,7 @@ describe('Edit', () => {
 
   test.each(['decideHold', 'deleteHold'])('says why it cannot save after %s', async actionName => {
     const hold = buildReadyHold();
-    const { store } = await openEdit(hold);
+    const { store } = await renderEdit(hold);
 
     await simulateEvent(() => store.actions[actionName](hold.id, 'skipped'));
 

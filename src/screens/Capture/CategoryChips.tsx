@@ -5,6 +5,7 @@ import { getCategoryIcon } from '../../components/categoryIcons';
 import { Chip } from '../../components/Chip';
 import { CATEGORIES, type Category } from '../../domain/hold/hold';
 import { formatCategoryName } from '../../libs/format/formatNames';
+import { useIsNarrowWindow } from '../../libs/hooks/useIsNarrowWindow';
 import { SCREEN_MARGIN } from '../../libs/theme';
 
 interface CategoryChipsProps {
@@ -18,6 +19,9 @@ export function CategoryChips({ selectedCategory, onChange }: CategoryChipsProps
   const [categories] = useState(() => [
     ...new Set([selectedCategory ?? CATEGORIES[0], ...CATEGORIES]),
   ]);
+  // Leaves part of a fourth chip visible, which shows that the row scrolls.
+  const gap = useIsNarrowWindow() ? 4 : 8;
+
   return (
     <ScrollView
       horizontal
@@ -26,7 +30,7 @@ export function CategoryChips({ selectedCategory, onChange }: CategoryChipsProps
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, { gap }]}
     >
       {categories.map(category => (
         <Chip
@@ -43,5 +47,5 @@ export function CategoryChips({ selectedCategory, onChange }: CategoryChipsProps
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
-  chips: { paddingHorizontal: SCREEN_MARGIN, gap: 8 },
+  chips: { paddingHorizontal: SCREEN_MARGIN },
 });

@@ -8,7 +8,7 @@ import { HOME_DEEP_LINK } from '../../services/linking.service';
 
 const CHAIR_VALUES = { title: 'Garden chair', price: '59', link: '' };
 
-async function openChangedForm() {
+async function renderChangedForm() {
   const app = await renderApp();
   await fillNewHold('Garden chair', '59');
   return app;
@@ -25,7 +25,7 @@ test('closes a form without text at once, and keeps no draft', async () => {
 });
 
 test('"Keep editing" returns to the changed form', async () => {
-  await openChangedForm();
+  await renderChangedForm();
 
   await closeForm('Keep editing');
 
@@ -34,7 +34,7 @@ test('"Keep editing" returns to the changed form', async () => {
 
 test('asks before the hardware back button closes a changed form', async () => {
   const pressBackButton = installBackButton();
-  await openChangedForm();
+  await renderChangedForm();
 
   await pressBackButton();
 
@@ -42,7 +42,7 @@ test('asks before the hardware back button closes a changed form', async () => {
 });
 
 test('asks before a tap on the widget closes a changed form', async () => {
-  const { services } = await openChangedForm();
+  const { services } = await renderChangedForm();
 
   await simulateEvent(() => services.emitDeepLink(HOME_DEEP_LINK));
 
@@ -50,7 +50,7 @@ test('asks before a tap on the widget closes a changed form', async () => {
 });
 
 test('a kept draft does not open at launch, and "+" reopens it', async () => {
-  const { restart } = await openChangedForm();
+  const { restart } = await renderChangedForm();
   await closeForm('Keep draft');
 
   await restart();
@@ -60,7 +60,7 @@ test('a kept draft does not open at launch, and "+" reopens it', async () => {
 });
 
 test('"Start new" adds another item and keeps the draft', async () => {
-  const { store } = await openChangedForm();
+  const { store } = await renderChangedForm();
   await closeForm('Keep draft');
   await pressButton('Add a hold');
 
@@ -107,7 +107,7 @@ describe('in Edit', () => {
 });
 
 test('closes on Discard while storage refuses writes', async () => {
-  const { device } = await openChangedForm();
+  const { device } = await renderChangedForm();
   device.setState({ storageFault: 'write' });
 
   await closeForm('Discard');

@@ -10,7 +10,7 @@ import { useDraftEditor } from './useDraftEditor';
 
 /** Keeps Capture open until its draft is saved, deferred or discarded, and then leaves it. */
 export function CloseGuard(): ReactElement {
-  const { t } = useTranslation('capture', { keyPrefix: 'close' });
+  const { t } = useTranslation(['capture', 'common']);
   const navigation = useNavigation();
   const { getData, services } = useAppStore();
   const { editor, draft, lifecycle } = useDraftEditor();
@@ -41,16 +41,16 @@ export function CloseGuard(): ReactElement {
   const choices: SheetChoice[] =
     draft.mode === 'create'
       ? [
-          { label: t('keep'), variant: 'primary', onChoose: deferDraft },
-          { label: t('discard'), variant: 'dangerText', onChoose: discardDraft },
+          { label: t('close.keep'), variant: 'primary', onChoose: deferDraft },
+          { label: t('common:actions.discard'), variant: 'dangerText', onChoose: discardDraft },
         ]
-      : [{ label: t('discard'), variant: 'danger', onChoose: discardDraft }];
+      : [{ label: t('common:actions.discard'), variant: 'danger', onChoose: discardDraft }];
   return (
     <ConfirmSheet
-      title={t(`${draft.mode}.title`)}
-      message={t(`${draft.mode}.message`)}
+      title={t(`close.${draft.mode}.title`)}
+      message={t(`close.${draft.mode}.message`)}
       choices={choices}
-      cancelLabel={t('cancel')}
+      cancelLabel={t('common:actions.keepEditing')}
       {...sheetProps}
     />
   );

@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { HoldThumbnail } from '../../components/HoldImage';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../libs/hooks/useIsNarrowWindow';
 import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 import { PhotoSheet } from './PhotoSheet';
 import { useDraftEditor } from './useDraftEditor';
-
-const MIN_REGULAR_WIDTH = 360;
 
 interface ItemCardProps {
   /** The title and link fields. */
@@ -23,7 +22,7 @@ export function ItemCard({ children, onRename }: ItemCardProps): ReactElement {
   const { draft } = useDraftEditor();
   const { openSheet, sheetProps } = useSheetVisibility();
   const isLargeText = useIsLargeText();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH || isLargeText;
+  const isCompact = useIsNarrowWindow() || isLargeText;
   return (
     <Card style={styles.card}>
       <Touchable aria-label={t('photo.choose')} onPress={openSheet} style={styles.photo}>

@@ -56,5 +56,5 @@ export function NoteRow({ ref, note, onChange }: NoteRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  length: { marginTop: -6, alignSelf: 'flex-end' },
+  length: { marginTop: -10, alignSelf: 'flex-end' },
 });

@@ -2,12 +2,10 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent, type TextInput } from 'react-native';
 import { AmountInput } from '../../components/AmountInput';
-import { Chip } from '../../components/Chip';
-import { CurrencySheet } from '../../components/CurrencySheet';
+import { CurrencyChip } from '../../components/CurrencyChip';
 import { FieldError } from '../../components/FieldError';
 import type { DraftErrors } from '../../domain/draft/validateDraft';
 import { useFormatter } from '../../libs/hooks/useFormatter';
-import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 import { AutofillStatus } from './AutofillStatus';
 import { useDraftEditor } from './useDraftEditor';
 
@@ -23,12 +21,11 @@ export function PriceSection({ error, onLayout, ...inputProps }: PriceSectionPro
   const { t } = useTranslation('capture');
   const { formatAmountError } = useFormatter();
   const { editor, draft, pageStatus } = useDraftEditor();
-  const { openSheet, sheetProps } = useSheetVisibility();
   const { priceText, currency } = draft;
   return (
     <View onLayout={onLayout} style={styles.section}>
       <AmountInput
-        label={t('price.label')}
+        label={t('price')}
         text={priceText}
         currency={currency}
         onChangeText={text => editor.changeValues({ priceText: text })}
@@ -36,19 +33,12 @@ export function PriceSection({ error, onLayout, ...inputProps }: PriceSectionPro
       />
       {error && <FieldError isCentered message={formatAmountError(error, currency)} />}
       <View style={styles.pills}>
-        <Chip
-          label={currency}
-          accessibilityLabel={t('price.currency', { currency })}
-          trailingIcon="chevron-down"
-          onPress={openSheet}
+        <CurrencyChip
+          currency={currency}
+          onChange={code => editor.changeValues({ currency: code })}
         />
         <AutofillStatus draft={draft} pageStatus={pageStatus} />
       </View>
-      <CurrencySheet
-        selectedCurrency={currency}
-        onSelect={code => editor.changeValues({ currency: code })}
-        {...sheetProps}
-      />
     </View>
   );
 }

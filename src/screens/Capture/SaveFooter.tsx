@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { CooldownEndText } from '../../components/CooldownEndText';
+import { DoubleTapBlocker } from '../../components/DoubleTapBlocker';
 import { FieldError } from '../../components/FieldError';
 import { ScreenFooter } from '../../components/Screen';
 import { getDraftCooldownHours } from '../../domain/draft/getDraftCooldownHours';
@@ -18,6 +20,7 @@ export function SaveFooter({ onSave }: SaveFooterProps): ReactElement {
   const { draft } = useDraftEditor();
   const hold = useHold(draft.id);
   const cooldownHours = useAppData(data => getDraftCooldownHours(draft, data));
+  const isFocused = useIsFocused();
   const isNewHold = draft.mode === 'create';
   const canSave = isNewHold || (hold !== null && isActiveHold(hold));
   return (
@@ -27,6 +30,8 @@ export function SaveFooter({ onSave }: SaveFooterProps): ReactElement {
         <CooldownEndText cooldownHours={cooldownHours} startMs={hold?.cooldownStartedAt} />
       )}
       <Button label={t('common:actions.save')} isDisabled={!canSave} onPress={onSave} />
+      {/* Save appears where the previous screen had "+" or its own Save. */}
+      {isFocused && <DoubleTapBlocker />}
     </ScreenFooter>
   );
 }

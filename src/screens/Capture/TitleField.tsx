@@ -21,7 +21,7 @@ interface TitleFieldProps {
 }
 
 export function TitleField({ inputRef, error, ...inputProps }: TitleFieldProps): ReactElement {
-  const { t } = useTranslation('capture', { keyPrefix: 'title' });
+  const { t } = useTranslation(['capture', 'common']);
   const colors = useColors();
   const { editor, draft } = useDraftEditor();
   const [isFocused, setIsFocused] = useState(false);
@@ -31,8 +31,8 @@ export function TitleField({ inputRef, error, ...inputProps }: TitleFieldProps):
       <View>
         <AppTextInput
           ref={inputRef}
-          aria-label={t('label')}
-          placeholder={t('placeholder')}
+          aria-label={t('title.label')}
+          placeholder={t('title.placeholder')}
           value={draft.title}
           onChangeText={text => editor.changeText('title', text)}
           onFocus={() => setIsFocused(true)}
@@ -56,13 +56,13 @@ export function TitleField({ inputRef, error, ...inputProps }: TitleFieldProps):
             textBreakStrategy="simple"
             style={styles.text}
           >
-            {draft.title || t('placeholder')}
+            {draft.title || t('title.placeholder')}
           </AppText>
         </View>
       </View>
       {error && (
         <FieldError
-          message={t(error, {
+          message={t(`common:nameErrors.${error}`, {
             length: collapseWhitespace(draft.title).length,
             max: MAX_TITLE_LENGTH,
           })}

@@ -6,13 +6,6 @@ import { usePaywall } from '../../libs/hooks/usePaywall';
 import { useDraftEditor } from './useDraftEditor';
 import type { FieldRefs } from './useFieldFocus';
 
-const REF_NAMES_IN_FORM_ORDER = [
-  ['title', 'titleRef'],
-  ['url', 'linkRef'],
-  ['price', 'priceRef'],
-  ['note', 'noteRef'],
-] as const;
-
 interface SaveDraft {
   /** Empty until the first attempt to save. From then on they follow each keystroke. */
   errors: DraftErrors;
@@ -45,8 +38,13 @@ export function useSaveDraft(fieldRefs: FieldRefs): SaveDraft {
 }
 
 function focusFirstInvalidField(errors: DraftErrors, fieldRefs: FieldRefs): void {
-  const [, refName] = REF_NAMES_IN_FORM_ORDER.find(([field]) => field in errors) ?? [];
-  if (refName !== undefined) {
-    fieldRefs[refName].current?.focus();
+  if (errors.title) {
+    fieldRefs.titleRef.current?.focus();
+  } else if (errors.url) {
+    fieldRefs.linkRef.current?.focus();
+  } else if (errors.price) {
+    fieldRefs.priceRef.current?.focus();
+  } else {
+    fieldRefs.noteRef.current?.focus();
   }
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DoubleTapBlocker } from '../../components/DoubleTapBlocker';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { listHoldsByStatus } from '../../domain/hold/holdStatus';
@@ -8,7 +9,6 @@ import { useAppData, useHold } from '../../libs/hooks/useAppStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DecisionConfirmation } from './DecisionConfirmation';
 import { DecisionQuestion } from './DecisionQuestion';
-import { DoubleTapBlocker } from './DoubleTapBlocker';
 
 /** Asks about the current hold while it is ready, and confirms whatever it became afterwards. */
 export function DecisionScreen({ navigation, route }: StackScreenProps<'Decision'>): ReactElement {

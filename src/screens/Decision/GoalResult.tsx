@@ -8,6 +8,7 @@ import type { Goal } from '../../domain/goal/goal';
 import { getGoalPercent } from '../../domain/goal/goalCredit';
 import { formatGoalName } from '../../libs/format/formatNames';
 import { useFormatter } from '../../libs/hooks/useFormatter';
+import { SPLIT_ROW_STYLE } from '../../libs/theme';
 
 interface GoalResultProps {
   goal: Goal;
@@ -48,11 +49,6 @@ export function GoalResult({ goal, addedMinor }: GoalResultProps): ReactElement 
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
+  header: SPLIT_ROW_STYLE,
   name: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../components/AppText';
@@ -14,20 +14,21 @@ import { useAnimatedValue } from '../../libs/hooks/useAnimatedValue';
 import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
 import { useAppData, useGoal } from '../../libs/hooks/useAppStore';
 import { useFormatter } from '../../libs/hooks/useFormatter';
+import { useIsShortWindow } from '../../libs/hooks/useIsShortWindow';
 import { FILL_DURATION_MS } from '../../libs/theme';
 import { GoalResult } from './GoalResult';
 
 export function SkipSummary({ hold }: { hold: Hold }): ReactElement {
   const { t } = useTranslation('decision');
   const { formatAmount } = useFormatter();
-  const { height } = useWindowDimensions();
+  const gap = useIsShortWindow() ? 10 : 24;
   const goal = useGoal(hold.goalId);
   const totalMinor = useAppData(data => sumSavings(data.holds, hold.currency));
   const reachedGoal = goal !== null && isGoalReachedBy(goal, hold) ? goal : null;
   const keptText = t('skipped.title', { amount: formatAmount(hold.price, hold.currency) });
   useAnnouncement(keptText);
   return (
-    <View style={{ gap: height * 0.03 }}>
+    <View style={{ gap }}>
       <View style={styles.headline}>
         <SuccessBurst
           icon={reachedGoal ? 'trophy-outline' : 'checkmark'}

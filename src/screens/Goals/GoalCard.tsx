@@ -12,15 +12,17 @@ import { getGoalPercent, listCreditedHolds } from '../../domain/goal/goalCredit'
 import { useAppData } from '../../libs/hooks/useAppStore';
 import { useFormatter } from '../../libs/hooks/useFormatter';
 import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
-import { NARROW_WINDOW_WIDTH } from '../../libs/theme';
 import { GoalSymbol } from './GoalSymbol';
+
+/** In a narrower window the amounts do not fit between the symbol and the percentage. */
+const MIN_INLINE_PROGRESS_WIDTH = 375;
 
 export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation('goals');
   const navigation = useNavigation();
   const { formatAmount, formatDate, formatPercent } = useFormatter();
   const isLargeText = useIsLargeText();
-  const isProgressInline = useWindowDimensions().width > NARROW_WINDOW_WIDTH && !isLargeText;
+  const isProgressInline = useWindowDimensions().width >= MIN_INLINE_PROGRESS_WIDTH && !isLargeText;
   const holds = useAppData(data => data.holds);
   const skipCount = useMemo(() => listCreditedHolds(goal, holds).length, [goal, holds]);
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -12,6 +12,7 @@ import { useAction } from '../../libs/hooks/useAction';
 import { useActions, useAppData, useGoal } from '../../libs/hooks/useAppStore';
 import { useFormatter } from '../../libs/hooks/useFormatter';
 import { useRecordUntilDeleted } from '../../libs/hooks/useRecordUntilDeleted';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 import type { StackScreenProps } from '../../navigation/routes';
 import { GoalSkipList } from './GoalSkipList';
 import { GoalSummary } from './GoalSummary';
@@ -29,13 +30,15 @@ export function GoalDetailScreen({
   const holds = useAppData(data => data.holds);
   const archiveGoal = useAction(() => actions.archiveGoal(goalId));
   const deleteGoal = useAction(() => actions.deleteGoal(goalId));
-  const [visibleSheet, setVisibleSheet] = useState<'archive' | 'delete' | null>(null);
+  const archiveSheet = useSheetVisibility();
+  const deletionSheet = useSheetVisibility();
   if (goal === null) {
     return null;
   }
   const potentialCredit = getPotentialCredit(goal, holds);
+  const hasFooter = goal.archived || goal.reachedAt !== null;
   return (
-    <Screen>
+    <Screen extendsToBottom={!hasFooter}>
       <ScreenHeader
         trailing={
           <>
@@ -48,13 +51,13 @@ export function GoalDetailScreen({
               <IconButton
                 icon="archive-outline"
                 label={t('archive.action')}
-                onPress={() => setVisibleSheet('archive')}
+                onPress={archiveSheet.openSheet}
               />
             )}
             <IconButton
               icon="trash-outline"
               label={t('common:actions.delete')}
-              onPress={() => setVisibleSheet('delete')}
+              onPress={deletionSheet.openSheet}
             />
           </>
         }
@@ -72,33 +75,30 @@ export function GoalDetailScreen({
           />
         )}
       </GoalSkipList>
-      {goal.archived && (
+      {hasFooter && (
         <ScreenFooter>
-          <RestoreGoalButton goalId={goalId} />
-        </ScreenFooter>
-      )}
-      {!goal.archived && goal.reachedAt !== null && (
-        <ScreenFooter>
-          <Button
-            label={t('archive.moveToArchive')}
-            variant="secondary"
-            onPress={() => setVisibleSheet('archive')}
-          />
+          {goal.archived ? (
+            <RestoreGoalButton goalId={goalId} />
+          ) : (
+            <Button
+              label={t('archive.moveToArchive')}
+              variant="secondary"
+              onPress={archiveSheet.openSheet}
+            />
+          )}
         </ScreenFooter>
       )}
       <ConfirmSheet
-        isVisible={visibleSheet === 'archive'}
         title={t('archive.title')}
         message={t('archive.message', { count: potentialCredit.holdCount })}
         choices={[{ label: t('archive.confirm'), variant: 'primary', onChoose: archiveGoal }]}
-        onClose={() => setVisibleSheet(null)}
+        {...archiveSheet.sheetProps}
       />
       <ConfirmSheet
-        isVisible={visibleSheet === 'delete'}
         title={t('delete.title')}
         message={t('delete.message')}
         choices={[{ label: t('delete.confirm'), variant: 'danger', onChoose: deleteGoal }]}
-        onClose={() => setVisibleSheet(null)}
+        {...deletionSheet.sheetProps}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { buildGoal, buildSkippedHold } from '../../../test/support/builders';
 import { submitGoalForm } from '../../../test/support/plusActions';
 import { renderApp } from '../../../test/support/renderApp';
@@ -119,6 +120,19 @@ describe('editing', () => {
     expect(screen.getByText('Reached on January 9')).toBeOnTheScreen();
   });
 });
+
+test.each(['Currency: USD', 'Close'])(
+  'the keyboard is dismissed for the sheet of %s',
+  async name => {
+    await renderNewGoalForm();
+    await fillField('Name', 'Bike');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton(name);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  },
+);
 
 describe('closing', () => {
   test('asks nothing when the form is unchanged', async () => {

@@ -16,7 +16,7 @@ import { TargetSection } from './TargetSection';
 import { useGoalForm } from './useGoalForm';
 
 export function GoalFormScreen({ route }: StackScreenProps<'GoalForm'>): ReactElement {
-  const { t } = useTranslation('goals');
+  const { t } = useTranslation(['goals', 'common']);
   const nameRef = useRef<TextInput>(null);
   const targetRef = useRef<TextInput>(null);
   const emojiRef = useRef<TextInput>(null);
@@ -48,7 +48,7 @@ export function GoalFormScreen({ route }: StackScreenProps<'GoalForm'>): ReactEl
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => targetRef.current?.focus()}
-          error={errors.name && t(`form.name.${errors.name}`, nameLengths)}
+          error={errors.name && t(`common:nameErrors.${errors.name}`, nameLengths)}
         />
         <TargetSection form={form} inputRef={targetRef} />
         <EmojiPicker

@@ -31,7 +31,7 @@ const listButtonLabels = name =>
   screen.getAllByRole('button', { name }).map(button => button.props.accessibilityLabel);
 
 describe('the list', () => {
-  test('invites the user to set a first goal', async () => {
+  test('shows the empty state when there is no goal', async () => {
     await renderGoals({ goals: [] });
 
     expect(screen.getByText('What would you rather have?')).toBeOnTheScreen();
@@ -154,7 +154,7 @@ describe('a decision', () => {
     expect(screen.getByText('Skip it and Trip goes from 24% to 31%')).toBeOnTheScreen();
   });
 
-  test('celebrates the skip that reaches the goal', async () => {
+  test('shows "Goal reached!" for the skip that reaches the goal', async () => {
     await renderApp({ goals: [trip], holds: [camera, { ...lamp, price: 38_000 }] });
 
     await decideHold('Desk lamp', 'Skip it');
@@ -162,7 +162,7 @@ describe('a decision', () => {
     expect(screen.getByRole('heading', { name: 'Goal reached!' })).toBeOnTheScreen();
   });
 
-  test('does not celebrate a goal that was already reached', async () => {
+  test('shows the ordinary confirmation for a goal that was already reached', async () => {
     await renderApp({ goals: [trip], holds: [{ ...camera, price: 50_000 }, lamp] });
 
     await decideHold('Desk lamp', 'Skip it');

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonVariant } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { canAddGoal } from '../../domain/tier/tierRules';
 import { useAppData } from '../../libs/hooks/useAppStore';
 import { usePaywall } from '../../libs/hooks/usePaywall';
 
-export function NewGoalButton({ variant }: { variant: ButtonVariant }): ReactElement {
+export function NewGoalButton(): ReactElement {
   const { t } = useTranslation('goals');
   const navigation = useNavigation();
   const canCreateGoal = useAppData(canAddGoal);
@@ -16,7 +16,7 @@ export function NewGoalButton({ variant }: { variant: ButtonVariant }): ReactEle
     <Button
       label={t('create')}
       icon="add"
-      variant={variant}
+      variant="secondary"
       hasPlusBadge={!canCreateGoal}
       onPress={canCreateGoal ? openForm : () => openPaywall('goalLimit', openForm)}
     />

@@ -1,10 +1,9 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { AmountInput } from '../../components/AmountInput';
 import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { CurrencySheet } from '../../components/CurrencySheet';
+import { CurrencyChip } from '../../components/CurrencyChip';
 import { FieldError } from '../../components/FieldError';
 import { useFormatter } from '../../libs/hooks/useFormatter';
 import type { GoalForm } from './useGoalForm';
@@ -17,7 +16,6 @@ interface TargetSectionProps {
 export function TargetSection({ form, inputRef }: TargetSectionProps): ReactElement {
   const { t } = useTranslation('goals');
   const { formatAmountError } = useFormatter();
-  const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
   const { mode, values, errors, changeValues } = form;
   const { currency } = values;
   return (
@@ -37,23 +35,12 @@ export function TargetSection({ form, inputRef }: TargetSectionProps): ReactElem
       )}
       {mode === 'create' && (
         <View style={styles.currency}>
-          <Chip
-            label={currency}
-            accessibilityLabel={t('form.target.currency', { currency })}
-            trailingIcon="chevron-down"
-            onPress={() => setIsCurrencySheetVisible(true)}
-          />
+          <CurrencyChip currency={currency} onChange={code => changeValues({ currency: code })} />
         </View>
       )}
       <AppText variant="footnote" color="textMuted" isCentered>
         {t(`form.target.currencyHint.${mode}`, { currency })}
       </AppText>
-      <CurrencySheet
-        isVisible={isCurrencySheetVisible}
-        selectedCurrency={currency}
-        onSelect={code => changeValues({ currency: code })}
-        onClose={() => setIsCurrencySheetVisible(false)}
-      />
     </View>
   );
 }

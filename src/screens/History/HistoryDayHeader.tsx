@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import type { HistoryDay } from '../../domain/history/history';
 import { sumSavingsByCurrency } from '../../domain/hold/savings';
 import { useFormatter } from '../../libs/hooks/useFormatter';
+import { SPLIT_ROW_STYLE } from '../../libs/theme';
 
 export function HistoryDayHeader({ day }: { day: HistoryDay }): ReactElement {
   const { formatAmount, formatDay } = useFormatter();
@@ -23,13 +24,6 @@ export function HistoryDayHeader({ day }: { day: HistoryDay }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    paddingTop: 16,
-    paddingBottom: 4,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
+  header: { paddingTop: 16, paddingBottom: 4, ...SPLIT_ROW_STYLE },
   text: { flexShrink: 1 },
 });

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { HoldRow } from '../../components/HoldRow';
-import { canUndoDecision } from '../../domain/hold/decision';
 import type { DecidedHold } from '../../domain/hold/hold';
 import { formatElapsedTime } from '../../libs/format/formatDuration';
 import { useAction } from '../../libs/hooks/useAction';
 import { useActions } from '../../libs/hooks/useAppStore';
-import { useClockValue, useMinuteClock } from '../../libs/hooks/useClockValue';
+import { useCanUndo } from '../../libs/hooks/useCanUndo';
+import { useMinuteClock } from '../../libs/hooks/useClockValue';
 
 export function HistoryRow({ hold }: { hold: DecidedHold }): ReactElement {
   const { t } = useTranslation('history');
-  const canUndo = useClockValue(nowMs => canUndoDecision(hold, nowMs));
+  const canUndo = useCanUndo(hold);
   return canUndo ? (
     <UndoableRow hold={hold} />
   ) : (

@@ -29,7 +29,7 @@ function listRowTitles() {
 test('is empty until the first decision', async () => {
   await renderHistory([buildHold()]);
 
-  expect(screen.getByText('No decisions yet.')).toBeVisible();
+  expect(screen.getByText('No decisions yet')).toBeVisible();
 });
 
 test('groups decisions by day, latest first', async () => {

@@ -11,13 +11,12 @@ import { UnderlineTabs } from '../../components/UnderlineTabs';
 import {
   filterHistory,
   groupHistoryByDay,
-  type CategoryFilter,
   type HistoryDay,
   type HistoryFilter,
 } from '../../domain/history/history';
 import { useAppData } from '../../libs/hooks/useAppStore';
 import { SCREEN_MARGIN } from '../../libs/theme';
-import type { TabScreenProps } from '../../navigation/routes';
+import type { LabelledCategoryFilter, TabScreenProps } from '../../navigation/routes';
 import { CategoryFilterChip } from './CategoryFilterChip';
 import { HistoryDayHeader } from './HistoryDayHeader';
 import { HistoryRow } from './HistoryRow';
@@ -30,7 +29,7 @@ export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>):
   const days = useMemo(() => groupHistoryByDay(holds), [holds]);
   const categoryFilter = route.params?.categoryFilter;
   return (
-    <Screen isInsideTabs>
+    <Screen extendsToBottom>
       <TabHeader title={t('common:tabs.History')} />
       {days.length === 0 ? (
         <ScreenBody>
@@ -51,7 +50,7 @@ export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>):
 
 interface FilteredHistoryProps {
   days: HistoryDay[];
-  categoryFilter?: CategoryFilter;
+  categoryFilter?: LabelledCategoryFilter;
   onRemoveCategoryFilter: () => void;
 }
 

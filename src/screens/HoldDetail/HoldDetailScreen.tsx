@@ -1,16 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { BottomInset } from '../../components/BottomInset';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { createEditDraft } from '../../domain/draft/createDraft';
+import type { Hold } from '../../domain/hold/hold';
 import { isActiveHold } from '../../domain/hold/holdStatus';
 import { useAction } from '../../libs/hooks/useAction';
 import { useActions, useHold } from '../../libs/hooks/useAppStore';
+import { useCanUndo } from '../../libs/hooks/useCanUndo';
 import { useFormatter } from '../../libs/hooks/useFormatter';
 import { useRecordUntilDeleted } from '../../libs/hooks/useRecordUntilDeleted';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 import type { StackScreenProps } from '../../navigation/routes';
 import { HoldDetailFooter } from './HoldDetailFooter';
 import { HoldFields } from './HoldFields';
@@ -18,21 +23,23 @@ import { HoldHeadline } from './HoldHeadline';
 import { PriceHistory } from './PriceHistory';
 import { StatusCard } from './StatusCard';
 
-export function HoldDetailScreen({
-  navigation,
-  route,
-}: StackScreenProps<'HoldDetail'>): ReactElement | null {
+export function HoldDetailScreen({ route }: StackScreenProps<'HoldDetail'>): ReactElement | null {
+  const hold = useRecordUntilDeleted(useHold(route.params.holdId));
+  return hold && <HoldDetail hold={hold} />;
+}
+
+function HoldDetail({ hold }: { hold: Hold }): ReactElement {
   const { t } = useTranslation(['holdDetail', 'common']);
+  const navigation = useNavigation<StackScreenProps<'HoldDetail'>['navigation']>();
   const { locale, formatAmount } = useFormatter();
-  const { holdId } = route.params;
-  const hold = useRecordUntilDeleted(useHold(holdId));
   const deleteHold = useAction(useActions().deleteHold);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  if (hold === null) {
-    return null;
-  }
+  const deletionSheet = useSheetVisibility();
+  const canUndo = useCanUndo(hold);
+  const hasFooter = hold.status === 'ready' || hold.url !== null || canUndo;
+  const holdId = hold.id;
+
   return (
-    <Screen>
+    <Screen extendsToBottom={!hasFooter}>
       <ScreenHeader
         trailing={
           <>
@@ -48,7 +55,7 @@ export function HoldDetailScreen({
             <IconButton
               icon="trash-outline"
               label={t('common:actions.delete')}
-              onPress={() => setIsConfirmingDeletion(true)}
+              onPress={deletionSheet.openSheet}
             />
           </>
         }
@@ -58,10 +65,12 @@ export function HoldDetailScreen({
         <StatusCard hold={hold} />
         <PriceHistory hold={hold} />
         <HoldFields hold={hold} />
+        {!hasFooter && <BottomInset />}
       </ScreenBody>
-      <HoldDetailFooter hold={hold} onDecide={() => navigation.popTo('Decision', { holdId })} />
+      {hasFooter && (
+        <HoldDetailFooter hold={hold} onDecide={() => navigation.popTo('Decision', { holdId })} />
+      )}
       <ConfirmSheet
-        isVisible={isConfirmingDeletion}
         title={t('delete.title')}
         message={t(hold.status === 'skipped' ? 'delete.skippedMessage' : 'delete.message', {
           amount: formatAmount(hold.price, hold.currency),
@@ -69,7 +78,7 @@ export function HoldDetailScreen({
         choices={[
           { label: t('delete.confirm'), variant: 'danger', onChoose: () => deleteHold(holdId) },
         ]}
-        onClose={() => setIsConfirmingDeletion(false)}
+        {...deletionSheet.sheetProps}
       />
     </Screen>
   );

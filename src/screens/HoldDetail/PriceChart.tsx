@@ -2,12 +2,13 @@ import { scaleLinear } from 'd3-scale';
 import { area, curveStepAfter, line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import type { TimedPrice } from '../../domain/priceCheck/pricePoint';
+import { useContentWidth } from '../../libs/hooks/useContentWidth';
 import { useFormatter } from '../../libs/hooks/useFormatter';
-import { SCREEN_MARGIN, useColors } from '../../libs/theme';
+import { SPLIT_ROW_STYLE, useColors } from '../../libs/theme';
 
 const CHART_HEIGHT = 68;
 const DOT_RADIUS = 5;
@@ -24,7 +25,7 @@ export function PriceChart({ history, currency }: PriceChartProps): ReactElement
   const { t } = useTranslation('holdDetail');
   const colors = useColors();
   const { formatAmount, formatDate, formatDay } = useFormatter();
-  const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const width = useContentWidth();
 
   const [first] = history;
   const last = history.at(-1) ?? first;
@@ -86,10 +87,5 @@ export function PriceChart({ history, currency }: PriceChartProps): ReactElement
 
 const styles = StyleSheet.create({
   chart: { gap: 4 },
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
+  labels: SPLIT_ROW_STYLE,
 });

@@ -12,11 +12,11 @@ interface HoldSectionHeaderProps {
 export function HoldSectionHeader({ status, holdCount }: HoldSectionHeaderProps): ReactElement {
   const { t } = useTranslation('home');
   const remainingCount = useAppData(getRemainingHoldCount);
-  const showsLimit = status === 'waiting' && Number.isFinite(remainingCount);
+  const isLimitShown = status === 'waiting' && Number.isFinite(remainingCount);
   return (
     <SectionHeader
       title={t(`${status}Title`)}
-      detail={showsLimit ? t('freeSpots', { count: remainingCount }) : String(holdCount)}
+      detail={isLimitShown ? t('freeSpots', { count: remainingCount }) : String(holdCount)}
     />
   );
 }

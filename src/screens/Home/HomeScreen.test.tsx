@@ -75,7 +75,7 @@ test('formats amounts in the locale of the device', async () => {
   expect(screen.getByLabelText('Money Saved: 1.299,00 €')).toBeVisible();
 });
 
-test('counts ready holds against the free spots', async () => {
+test('counts ready holds against the free limit', async () => {
   await renderApp({ holds: [buildHold(), buildReadyHold(), buildSkippedHold()] });
 
   expect(screen.getByText('3 free spots left')).toBeOnTheScreen();

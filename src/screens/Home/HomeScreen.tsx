@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
+import { ScrollDividers } from '../../components/ScrollDividers';
 import { Wordmark } from '../../components/Wordmark';
 import type { Hold } from '../../domain/hold/hold';
 import { listHoldsByStatus } from '../../domain/hold/holdStatus';
 import { useAppData, useTier } from '../../libs/hooks/useAppStore';
+import { useClippedEdges } from '../../libs/hooks/useClippedEdges';
 import { SCREEN_MARGIN } from '../../libs/theme';
 import { AdBar } from './AdBar';
 import { HoldSectionHeader } from './HoldSectionHeader';
@@ -23,29 +25,33 @@ type ListItem = Hold | { id: (typeof SECTIONS)[number]; holdCount: number };
 export function HomeScreen(): ReactElement {
   const holds = useAppData(data => data.holds);
   const { hasAds } = useTier();
+  const { edges, scrollHandlers } = useClippedEdges();
   const items = useMemo(() => buildListItems(holds), [holds]);
   return (
-    <Screen isInsideTabs>
+    <Screen extendsToBottom>
       <TabHeader title={<Wordmark />} />
-      <Animated.FlatList
-        data={items}
-        keyExtractor={item => item.id}
-        renderItem={({ item }) => (
-          <Animated.View entering={FadeIn} exiting={FadeOut}>
-            {renderListItem(item)}
-          </Animated.View>
-        )}
-        itemLayoutAnimation={LinearTransition}
-        skipEnteringExitingAnimations
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <>
-            <HomeNotices />
-            <SavingsSummary />
-          </>
-        }
-        ListEmptyComponent={<HomeEmptyState isFirstUse={holds.length === 0} />}
-      />
+      <ScrollDividers edges={edges}>
+        <Animated.FlatList
+          {...scrollHandlers}
+          data={items}
+          keyExtractor={item => item.id}
+          renderItem={({ item }) => (
+            <Animated.View entering={FadeIn} exiting={FadeOut}>
+              {renderListItem(item)}
+            </Animated.View>
+          )}
+          itemLayoutAnimation={LinearTransition}
+          skipEnteringExitingAnimations
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <>
+              <HomeNotices />
+              <SavingsSummary />
+            </>
+          }
+          ListEmptyComponent={<HomeEmptyState isFirstUse={holds.length === 0} />}
+        />
+      </ScrollDividers>
       {hasAds && <AdBar />}
     </Screen>
   );

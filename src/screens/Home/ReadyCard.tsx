@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Hold } from '../../domain/hold/hold';
 import { useFormatter } from '../../libs/hooks/useFormatter';
 import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
-import { NARROW_WINDOW_WIDTH } from '../../libs/theme';
+import { useIsNarrowWindow } from '../../libs/hooks/useIsNarrowWindow';
 
 /** A longer price needs the width that the button takes, so the button moves under it. */
 const MAX_INLINE_PRICE_LENGTH = 10;
@@ -21,7 +21,7 @@ export function ReadyCard({ hold }: { hold: Hold }): ReactElement {
   const { formatAmount, formatLowerPrice } = useFormatter();
   const price = formatAmount(hold.price, hold.currency);
   const isStacked = useIsLargeText() || price.length > MAX_INLINE_PRICE_LENGTH;
-  const thumbnailSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 48 : 64;
+  const thumbnailSize = useIsNarrowWindow() ? 48 : 64;
   const lowerPrice = formatLowerPrice(hold);
   const params = { holdId: hold.id };
   return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { MoneySaved } from '../../components/MoneySaved';
 import { StatusPill } from '../../components/StatusPill';
 import { summarizeSavings } from '../../domain/hold/savings';
@@ -18,15 +17,10 @@ export function SavingsSummary(): ReactElement {
   const monthStartMs = useClockValue(getMonthStart);
 
   const { totalMinor, monthMinor, otherTotals } = summarizeSavings(holds, currency, monthStartMs);
-  const otherAmounts = otherTotals.map(total => formatAmount(total.amountMinor, total.currency));
+
   return (
     <View style={styles.summary}>
-      <MoneySaved amountMinor={totalMinor} currency={currency} />
-      {otherAmounts.length > 0 && (
-        <AppText variant="caption" color="textMuted" isCentered style={styles.otherAmounts}>
-          {t('otherCurrencies', { amounts: otherAmounts.join(' · ') })}
-        </AppText>
-      )}
+      <MoneySaved amountMinor={totalMinor} currency={currency} otherTotals={otherTotals} />
       {monthMinor > 0 && (
         <StatusPill
           tone="success"
@@ -39,5 +33,4 @@ export function SavingsSummary(): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { paddingTop: 8, alignItems: 'center' },
-  otherAmounts: { marginBottom: 8 },
 });

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ScreenBody, ScreenFooter } from '../../components/Screen';
-import { useAction } from '../../libs/hooks/useAction';
 import { useActions } from '../../libs/hooks/useAppStore';
+import { usePendingAction } from '../../libs/hooks/usePendingAction';
 import type { ImportPreview } from '../../store/actions/importActions';
 import { ImportConfirmation } from './ImportConfirmation';
 import { ImportSummary } from './ImportSummary';
@@ -12,16 +12,14 @@ import { ImportSummary } from './ImportSummary';
 export function ImportReview({ preview }: { preview: ImportPreview }): ReactElement {
   const { t } = useTranslation('transfer');
   const actions = useActions();
-  const [isImporting, setIsImporting] = useState(false);
   const [isImported, setIsImported] = useState(false);
-  // Leaving the screen deletes the picked file, from which photos are still being copied.
-  usePreventRemove(isImporting, () => {});
-
-  const confirmImport = useAction(async () => {
-    setIsImporting(true);
-    await actions.confirmImport(preview.file).finally(() => setIsImporting(false));
+  const [confirmImport, isImporting] = usePendingAction(async () => {
+    await actions.confirmImport(preview.file);
     setIsImported(true);
   }, t('import.writeFailed'));
+
+  // Leaving the screen deletes the picked file, from which photos are still being copied.
+  usePreventRemove(isImporting, () => {});
 
   return isImported ? (
     <ImportConfirmation />

@@ -6,9 +6,9 @@ import type { IconName } from '../../components/Icon';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { hasImportChanges } from '../../domain/import/planImport';
-import { useAction } from '../../libs/hooks/useAction';
 import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
 import { useActions } from '../../libs/hooks/useAppStore';
+import { usePendingAction } from '../../libs/hooks/usePendingAction';
 import type { ImportPreviewResult } from '../../store/actions/importActions';
 import { formatImportError } from './formatImportError';
 import { ImportReview } from './ImportReview';
@@ -17,13 +17,11 @@ export function ImportScreen(): ReactElement {
   const { t } = useTranslation('transfer', { keyPrefix: 'import' });
   const actions = useActions();
   const [result, setResult] = useState<ImportPreviewResult | null>(null);
-  const [isReading, setIsReading] = useState(false);
 
   useEffect(() => () => void actions.discardImport(), [actions]);
 
-  const chooseFile = useAction(async () => {
-    setIsReading(true);
-    setResult(await actions.previewImport().finally(() => setIsReading(false)));
+  const [chooseFile, isReading] = usePendingAction(async () => {
+    setResult(await actions.previewImport());
   }, t('readFailed'));
 
   return (

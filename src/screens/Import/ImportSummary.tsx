@@ -53,6 +53,6 @@ export function ImportSummary({ file, plan }: ImportPreview): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { paddingTop: 8, gap: 20 },
-  headline: { alignItems: 'center', gap: 8 },
+  headline: { alignItems: 'center' },
   notices: { gap: 8 },
 });

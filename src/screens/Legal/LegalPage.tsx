@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { BottomInset } from '../../components/BottomInset';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Screen, ScreenBody } from '../../components/Screen';
@@ -16,7 +17,7 @@ interface LegalPageProps {
 export function LegalPage({ page, icon, children }: LegalPageProps): ReactElement {
   const { t } = useTranslation('legal');
   return (
-    <Screen>
+    <Screen extendsToBottom>
       <ScreenHeader title={t(`${page}.title`)} />
       <ScreenBody contentContainerStyle={styles.body}>
         <View style={styles.introduction}>
@@ -29,13 +30,14 @@ export function LegalPage({ page, icon, children }: LegalPageProps): ReactElemen
           </AppText>
         </View>
         {children}
+        <BottomInset />
       </ScreenBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { paddingTop: 8, gap: 24 },
+  body: { paddingTop: 8, paddingBottom: 0, gap: 24 },
   introduction: { alignItems: 'center', gap: 6 },
   headline: { marginTop: 10 },
 });

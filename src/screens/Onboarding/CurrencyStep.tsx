@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { CurrencySheet } from '../../components/CurrencySheet';
-import { ListRow } from '../../components/ListRow';
+import { DisplayCurrencyRow } from '../../components/DisplayCurrencyRow';
 import { RowGroup } from '../../components/RowGroup';
 import { ScreenFooter } from '../../components/Screen';
 import { getCurrency } from '../../domain/money/currency';
@@ -13,9 +13,8 @@ import { OnboardingPage } from './OnboardingPage';
 
 export function CurrencyStep(): ReactElement {
   const { t } = useTranslation('onboarding');
-  const defaultCurrency = useAppData(data => data.settings.currency);
-  const [currency, setCurrency] = useState(defaultCurrency);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const navigation = useNavigation();
+  const currency = useAppData(data => data.settings.currency);
   const completeOnboarding = useAction(useActions().completeOnboarding);
   return (
     <>
@@ -25,23 +24,17 @@ export function CurrencyStep(): ReactElement {
         message={t('currency.message')}
       >
         <RowGroup>
-          <ListRow
-            icon="cash-outline"
-            label={getCurrency(currency).name}
-            value={currency}
-            onPress={() => setIsSheetVisible(true)}
-          />
+          <DisplayCurrencyRow label={getCurrency(currency).name} />
         </RowGroup>
       </OnboardingPage>
       <ScreenFooter>
         <Button label={t('currency.finish')} onPress={() => completeOnboarding(currency)} />
+        <Button
+          label={t('currency.import')}
+          variant="text"
+          onPress={() => navigation.navigate('Import')}
+        />
       </ScreenFooter>
-      <CurrencySheet
-        isVisible={isSheetVisible}
-        selectedCurrency={currency}
-        onSelect={setCurrency}
-        onClose={() => setIsSheetVisible(false)}
-      />
     </>
   );
 }

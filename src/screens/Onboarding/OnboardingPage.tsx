@@ -2,6 +2,8 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ScreenBody } from '../../components/Screen';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
+import { useIsShortWindow } from '../../libs/hooks/useIsShortWindow';
 
 const MAX_ILLUSTRATION_SIZE = 260;
 
@@ -18,7 +20,11 @@ export function OnboardingPage({
   message,
   children,
 }: OnboardingPageProps): ReactElement {
-  const size = Math.min(MAX_ILLUSTRATION_SIZE, useWindowDimensions().height * 0.31);
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
+  const isCompact = isLargeText || (isShortWindow && children !== undefined);
+  const size = Math.min(MAX_ILLUSTRATION_SIZE, height * (isCompact ? 0.23 : 0.31));
   return (
     <ScreenBody alwaysBounceVertical={false} contentContainerStyle={styles.page}>
       <View aria-hidden style={[styles.illustration, { marginBottom: size * 0.16 }]}>

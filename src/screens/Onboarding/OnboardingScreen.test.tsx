@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import exportFixture from '../../../test/fixtures/exportV1.json';
 import { renderApp } from '../../../test/support/renderApp';
+import { buildExportContent } from '../../../test/support/transferFiles';
 import { fillField, pressButton, pressControl } from '../../../test/support/userActions';
 
 function renderFirstRun({ appInfo = {}, device = {} } = {}) {
@@ -84,4 +86,42 @@ test('opens on Home after a restart', async () => {
   await restart();
 
   expect(screen.getByText('Nothing on hold.')).toBeVisible();
+});
+
+describe('import from another phone', () => {
+  async function renderImport() {
+    const settings = { ...exportFixture.settings, currency: 'EUR' };
+    await renderFirstRun({ device: { pickedFileContent: buildExportContent({ settings }) } });
+    await skipToCurrency();
+    await pressButton('Import from another phone');
+    await pressButton('Choose a file');
+  }
+
+  test('ends on Home with the imported total', async () => {
+    await renderImport();
+
+    await pressButton('Import');
+    await pressButton('Done');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByLabelText('Money Saved: €129.50')).toBeVisible();
+  });
+
+  test('returns to the last step when it is abandoned', async () => {
+    await renderImport();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'US Dollar, USD' })).toBeVisible();
+  });
+
+  test('keeps the imported currency when the user goes back and gets started', async () => {
+    await renderImport();
+    await pressButton('Import');
+
+    await pressButton('Back');
+    await pressButton('Get started');
+
+    expect(screen.getByLabelText('Money Saved: €129.50')).toBeVisible();
+  });
 });

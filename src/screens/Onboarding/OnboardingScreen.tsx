@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BrandMark } from '../../components/BrandMark';
+import { DoubleTapBlocker } from '../../components/DoubleTapBlocker';
 import { Screen } from '../../components/Screen';
 import { HeaderBar } from '../../components/ScreenHeader';
 import { TextButton } from '../../components/TextButton';
@@ -31,6 +32,7 @@ export function OnboardingScreen(): ReactElement {
       {step === 'introduction' && <IntroductionStep onDone={() => setStep('reminders')} />}
       {step === 'reminders' && <RemindersStep onDone={() => setStep('currency')} />}
       {step === 'currency' && <CurrencyStep />}
+      <DoubleTapBlocker key={step} />
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { IconTile } from '../../components/IconTile';
+import { FeatureRow } from '../../components/FeatureRow';
 
 const FEATURES = [
   { name: 'unlimited', icon: 'infinite-outline' },
@@ -18,10 +17,7 @@ export function FeatureList(): ReactElement {
   return (
     <View style={styles.list}>
       {FEATURES.map(({ name, icon }) => (
-        <View key={name} style={styles.row}>
-          <IconTile icon={icon} size={32} />
-          <AppText style={styles.text}>{t(`features.${name}`)}</AppText>
-        </View>
+        <FeatureRow key={name} icon={icon} label={t(`features.${name}`)} />
       ))}
     </View>
   );
@@ -29,6 +25,4 @@ export function FeatureList(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingStart: 8, gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
 });

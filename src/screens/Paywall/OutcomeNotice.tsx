@@ -31,5 +31,5 @@ export function OutcomeNotice({ outcome }: { outcome: CheckoutOutcome }): ReactE
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 0, marginVertical: 4 },
+  container: { flexGrow: 0, marginTop: 8 },
 });

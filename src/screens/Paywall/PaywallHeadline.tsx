@@ -34,6 +34,6 @@ export function PaywallHeadline({ reason, hasBrandMark }: PaywallHeadlineProps):
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center', gap: 4 },
+  headline: { alignItems: 'center', gap: 8 },
   reason: { maxWidth: 300 },
 });

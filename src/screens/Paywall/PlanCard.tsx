@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { RadioIcon } from '../../components/RadioIcon';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../libs/hooks/useFormatter';
-import { useColors } from '../../libs/theme';
+import { SPLIT_ROW_STYLE, useColors } from '../../libs/theme';
 import type { Plan } from '../../services/billing.service';
 import { useTrial } from './useTrial';
 
@@ -50,10 +50,7 @@ export function PlanCard({
         </View>
       )}
       <View style={styles.content}>
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          color={isSelected ? 'textPrimary' : 'textMuted'}
-        />
+        <RadioIcon isSelected={isSelected} />
         <View style={styles.texts}>
           <View>
             <AppText weight="semibold">{name}</AppText>
@@ -86,13 +83,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
+  texts: { flex: 1, ...SPLIT_ROW_STYLE },
   price: { flexShrink: 1 },
 });

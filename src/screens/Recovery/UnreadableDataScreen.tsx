@@ -7,24 +7,25 @@ import { FieldError } from '../../components/FieldError';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { useAction } from '../../libs/hooks/useAction';
 import { useAppStore } from '../../libs/hooks/useAppStore';
+import { usePendingAction } from '../../libs/hooks/usePendingAction';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 import type { LoadError } from '../../storage/repository';
 import { deleteAllData } from '../../store/deleteAllData';
 
 export function UnreadableDataScreen({ error }: { error: LoadError }): ReactElement {
   const { t } = useTranslation(['recovery', 'common']);
   const store = useAppStore();
-  const [retryStatus, setRetryStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
-  const [isExporting, setIsExporting] = useState(false);
-  const [isResetSheetVisible, setIsResetSheetVisible] = useState(false);
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
+  const { openSheet, sheetProps } = useSheetVisibility();
 
-  const retryLoad = useAction(async () => {
-    setRetryStatus('pending');
-    setRetryStatus((await store.loadData()) ? 'idle' : 'failed');
+  const [retryLoad, isRetrying] = usePendingAction(async () => {
+    const isLoaded = await store.loadData();
+    setHasRetryFailed(!isLoaded);
   });
-  const exportRawData = useAction(() => {
-    setIsExporting(true);
-    return store.actions.exportRawData().finally(() => setIsExporting(false));
-  }, t('exportFailed'));
+  const [exportRawData, isExporting] = usePendingAction(
+    store.actions.exportRawData,
+    t('exportFailed'),
+  );
   const resetApp = useAction(() => deleteAllData(store), t('reset.failed'));
 
   return (
@@ -37,12 +38,8 @@ export function UnreadableDataScreen({ error }: { error: LoadError }): ReactElem
         />
       </ScreenBody>
       <ScreenFooter>
-        {retryStatus === 'failed' && <FieldError isCentered message={t('retryFailed')} />}
-        <Button
-          label={t('common:actions.retry')}
-          isLoading={retryStatus === 'pending'}
-          onPress={retryLoad}
-        />
+        {hasRetryFailed && !isRetrying && <FieldError isCentered message={t('retryFailed')} />}
+        <Button label={t('common:actions.retry')} isLoading={isRetrying} onPress={retryLoad} />
         <Button
           label={t('exportRawData')}
           variant="secondary"
@@ -53,15 +50,14 @@ export function UnreadableDataScreen({ error }: { error: LoadError }): ReactElem
           label={t('reset.open')}
           variant="dangerText"
           isDisabled={isExporting}
-          onPress={() => setIsResetSheetVisible(true)}
+          onPress={openSheet}
         />
       </ScreenFooter>
       <ConfirmSheet
-        isVisible={isResetSheetVisible}
         title={t('reset.title')}
         message={t('reset.message')}
         choices={[{ label: t('reset.confirm'), variant: 'danger', onChoose: resetApp }]}
-        onClose={() => setIsResetSheetVisible(false)}
+        {...sheetProps}
       />
     </Screen>
   );

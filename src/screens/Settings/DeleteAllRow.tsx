@@ -7,19 +7,21 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useAction } from '../../libs/hooks/useAction';
 import { useAppStore } from '../../libs/hooks/useAppStore';
+import { useSheetDismissal } from '../../libs/hooks/useSheetDismissal';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 import { deleteAllData } from '../../store/deleteAllData';
-import { useConfirmableSheet } from './useConfirmableSheet';
 
 export function DeleteAllRow(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
   const store = useAppStore();
   const deleteData = useAction(() => deleteAllData(store), t('failed'));
-  const { sheetProps, openSheet, confirmSheet } = useConfirmableSheet(deleteData);
+  const { openSheet, sheetProps } = useSheetVisibility();
+  const { closeSheetAndRun, onDismissed } = useSheetDismissal(sheetProps.onClose);
   return (
     <>
       <ListRow icon="trash-outline" label={t('row')} isDestructive onPress={openSheet} />
-      <Sheet title={t('title')} {...sheetProps}>
-        <DeleteAllForm onConfirm={confirmSheet} />
+      <Sheet title={t('title')} {...sheetProps} onDismissed={onDismissed}>
+        <DeleteAllForm onConfirm={() => closeSheetAndRun(deleteData)} />
       </Sheet>
     </>
   );

@@ -9,15 +9,15 @@ import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useExport } from '../../libs/hooks/useExport';
-import { useConfirmableSheet } from './useConfirmableSheet';
+import { useSheetDismissal } from '../../libs/hooks/useSheetDismissal';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 
 export function ExportRow(): ReactElement {
   const { t } = useTranslation('transfer', { keyPrefix: 'export' });
   const { exportData, isExporting, errorMessage } = useExport();
   const [includePhotos, setIncludePhotos] = useState(true);
-  const { sheetProps, openSheet, confirmSheet } = useConfirmableSheet(() =>
-    exportData({ includePhotos }),
-  );
+  const { openSheet, sheetProps } = useSheetVisibility();
+  const { closeSheetAndRun, onDismissed } = useSheetDismissal(sheetProps.onClose);
   return (
     <View style={errorMessage !== null && styles.withError}>
       <ListRow
@@ -27,7 +27,7 @@ export function ExportRow(): ReactElement {
         onPress={isExporting ? undefined : openSheet}
       />
       {errorMessage !== null && <FieldError message={errorMessage} />}
-      <Sheet title={t('title')} {...sheetProps}>
+      <Sheet title={t('title')} {...sheetProps} onDismissed={onDismissed}>
         <AppText color="textMuted">{t('message')}</AppText>
         <RowGroup>
           <SwitchRow
@@ -38,7 +38,11 @@ export function ExportRow(): ReactElement {
             onChange={setIncludePhotos}
           />
         </RowGroup>
-        <Button label={t('confirm')} icon="share-outline" onPress={confirmSheet} />
+        <Button
+          label={t('confirm')}
+          icon="share-outline"
+          onPress={() => closeSheetAndRun(() => exportData({ includePhotos }))}
+        />
       </Sheet>
     </View>
   );

@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CooldownRow } from '../../components/CooldownRow';
-import { CurrencySheet } from '../../components/CurrencySheet';
-import { ListRow } from '../../components/ListRow';
+import { DisplayCurrencyRow } from '../../components/DisplayCurrencyRow';
 import { RowGroup } from '../../components/RowGroup';
 import { getAllowedCooldownHours } from '../../domain/tier/tierRules';
 import { useAction } from '../../libs/hooks/useAction';
@@ -14,23 +13,10 @@ export function HoldSettings(): ReactElement {
   const { t } = useTranslation('settings');
   const settings = useAppData(data => data.settings);
   const updatePreferences = useAction(useActions().updatePreferences);
-  const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
+
   return (
     <RowGroup title={t('holds.title')}>
-      <>
-        <ListRow
-          icon="cash-outline"
-          label={t('holds.currency')}
-          value={settings.currency}
-          onPress={() => setIsCurrencySheetVisible(true)}
-        />
-        <CurrencySheet
-          isVisible={isCurrencySheetVisible}
-          selectedCurrency={settings.currency}
-          onSelect={currency => updatePreferences({ currency })}
-          onClose={() => setIsCurrencySheetVisible(false)}
-        />
-      </>
+      <DisplayCurrencyRow label={t('holds.currency')} />
       <CooldownRow
         label={t('holds.defaultWait')}
         cooldownHours={getAllowedCooldownHours(settings, settings.defaultCooldownHours)}

@@ -11,23 +11,23 @@ import { parsePriceInput } from '../../domain/money/parsePriceInput';
 import { useAction } from '../../libs/hooks/useAction';
 import { useActions, useAppData } from '../../libs/hooks/useAppStore';
 import { useFormatter } from '../../libs/hooks/useFormatter';
+import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 
 export function HourlyPayRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { formatAmount } = useFormatter();
   const pay = useAppData(data => data.settings.hourlyPay);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const closeSheet = (): void => setIsSheetVisible(false);
+  const { openSheet, sheetProps } = useSheetVisibility();
   return (
     <>
       <ListRow
         icon="briefcase-outline"
         label={t('hourlyPay.title')}
         value={pay === null ? t('hourlyPay.notSet') : formatAmount(pay.amountMinor, pay.currency)}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
-      <Sheet title={t('hourlyPay.title')} isVisible={isSheetVisible} onClose={closeSheet}>
-        <HourlyPayForm onSaved={closeSheet} />
+      <Sheet title={t('hourlyPay.title')} {...sheetProps}>
+        <HourlyPayForm onSaved={sheetProps.onClose} />
       </Sheet>
     </>
   );
@@ -44,7 +44,7 @@ function HourlyPayForm({ onSaved }: { onSaved: () => void }): ReactElement {
       ? formatPriceInput(hourlyPay.amountMinor, currency, locale)
       : '',
   );
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const amount = parsePriceInput(text, currency, locale);
 
   const savePay = useAction(async (newPay: Money | null) => {
@@ -53,7 +53,7 @@ function HourlyPayForm({ onSaved }: { onSaved: () => void }): ReactElement {
   });
 
   function submitForm(): void {
-    setIsSubmitted(true);
+    setHasSubmitted(true);
     if (amount.ok) {
       savePay({ amountMinor: amount.amountMinor, currency });
     }
@@ -70,7 +70,7 @@ function HourlyPayForm({ onSaved }: { onSaved: () => void }): ReactElement {
         inputMode="decimal"
         autoFocus
         selectTextOnFocus
-        error={isSubmitted && !amount.ok ? formatAmountError(amount.error, currency) : undefined}
+        error={hasSubmitted && !amount.ok ? formatAmountError(amount.error, currency) : undefined}
       />
       <Button label={t('common:actions.save')} onPress={submitForm} />
       {hourlyPay !== null && (

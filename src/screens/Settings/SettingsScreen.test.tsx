@@ -6,7 +6,7 @@ import { DARK_COLORS } from '../../libs/theme';
 
 const PLUS = { settings: { isPlus: true } };
 
-async function openSettings(options = {}) {
+async function renderSettings(options = {}) {
   const app = await renderApp(options);
   await pressButton('Settings');
   return app;
@@ -14,7 +14,7 @@ async function openSettings(options = {}) {
 
 describe('subscription', () => {
   test('the card opens the Paywall on the free plan', async () => {
-    await openSettings();
+    await renderSettings();
 
     await pressButton(/^Get Wantwait Plus/);
 
@@ -22,7 +22,7 @@ describe('subscription', () => {
   });
 
   test('the card opens subscription management on Plus', async () => {
-    const { device } = await openSettings(PLUS);
+    const { device } = await renderSettings(PLUS);
 
     await pressButton('Wantwait Plus, Manage subscription');
 
@@ -30,7 +30,7 @@ describe('subscription', () => {
   });
 
   test('says so when the store cannot be opened', async () => {
-    const { services } = await openSettings();
+    const { services } = await renderSettings();
     jest
       .spyOn(services.billing, 'openSubscriptionManagement')
       .mockResolvedValue({ ok: false, error: { code: 'offline' } });
@@ -42,14 +42,14 @@ describe('subscription', () => {
 
   test.each([
     ['Plus is active on this phone.', { ok: true, value: { isPlus: true } }],
-    ['This store account has no active subscription.', { ok: true, value: { isPlus: false } }],
+    ['This store account doesn’t have Plus.', { ok: true, value: { isPlus: false } }],
     ['Connect to the internet, then try again.', { ok: false, error: { code: 'offline' } }],
     [
       'That didn’t go through. Locked.',
       { ok: false, error: { code: 'refused', reason: 'Locked.' } },
     ],
   ])('Restore purchases reports "%s"', async (expectedText, result) => {
-    const { services } = await openSettings();
+    const { services } = await renderSettings();
     jest.spyOn(services.billing, 'restore').mockResolvedValue(result);
 
     await pressButton('Restore purchases');
@@ -61,7 +61,7 @@ describe('subscription', () => {
 describe('holds', () => {
   test('a new currency becomes that of Money Saved and changes no hold', async () => {
     const holds = [buildSkippedHold()];
-    const { store } = await openSettings({ holds });
+    const { store } = await renderSettings({ holds });
 
     await pressButton('Currency, USD');
     await fillField('Search currencies', 'euro');
@@ -73,7 +73,7 @@ describe('holds', () => {
   });
 
   test('Plus sets the default wait', async () => {
-    const { store } = await openSettings(PLUS);
+    const { store } = await renderSettings(PLUS);
 
     await pressButton('Default wait, 72 hours');
     await pressControl('radio', '7 days');
@@ -83,7 +83,7 @@ describe('holds', () => {
   });
 
   test('on the free plan the default wait shows 72 hours and opens the Paywall', async () => {
-    await openSettings({ settings: { defaultCooldownHours: 168 } });
+    await renderSettings({ settings: { defaultCooldownHours: 168 } });
 
     await pressButton(/^Default wait, 72 hours/);
 
@@ -91,7 +91,7 @@ describe('holds', () => {
   });
 
   test('an hourly pay adds hours of work to Decision', async () => {
-    await openSettings({ holds: [buildReadyHold({ price: 3900 })] });
+    await renderSettings({ holds: [buildReadyHold({ price: 3900 })] });
 
     await pressButton('Hourly pay, Not set');
     await fillField('Pay per hour in USD', '19,50');
@@ -99,11 +99,11 @@ describe('holds', () => {
     await pressButton('Back');
     await pressButton('Decide on Desk lamp');
 
-    expect(screen.getByText(/2 hours of (your )?work/)).toBeOnTheScreen();
+    expect(screen.getByText('About 2 hours of work')).toBeOnTheScreen();
   });
 
   test('an invalid hourly pay names its cause', async () => {
-    await openSettings();
+    await renderSettings();
 
     await pressButton('Hourly pay, Not set');
     await fillField('Pay per hour in USD', '0');
@@ -113,7 +113,7 @@ describe('holds', () => {
   });
 
   test('the hourly pay can be removed', async () => {
-    await openSettings({ settings: { hourlyPay: { amountMinor: 2100, currency: 'USD' } } });
+    await renderSettings({ settings: { hourlyPay: { amountMinor: 2100, currency: 'USD' } } });
 
     await pressButton('Hourly pay, $21.00');
     await pressButton('Remove hourly pay');
@@ -129,7 +129,7 @@ describe('switches', () => {
     ['When a price drops', 'notifyPriceDrop'],
     ['Quiet from 10 PM to 8 AM', 'quietHoursEnabled'],
   ])('"%s" turns off %s', async (name, preference) => {
-    const { store } = await openSettings(PLUS);
+    const { store } = await renderSettings(PLUS);
 
     await pressControl('switch', name);
 
@@ -138,7 +138,7 @@ describe('switches', () => {
   });
 
   test('a failed write shows an error and leaves the switch on', async () => {
-    await openSettings({ device: { storageFault: 'write' } });
+    await renderSettings({ device: { storageFault: 'write' } });
 
     await pressControl('switch', 'When a wait ends');
 
@@ -151,7 +151,7 @@ test.each([
   ['granted', 'Phone permission, Allowed'],
   ['denied', 'Turn on'],
 ])('a %s permission links to the system settings', async (notificationPermission, buttonName) => {
-  const { device } = await openSettings({ device: { notificationPermission } });
+  const { device } = await renderSettings({ device: { notificationPermission } });
 
   await pressButton(buttonName);
 
@@ -159,7 +159,7 @@ test.each([
 });
 
 test('the dark appearance applies at once', async () => {
-  await openSettings();
+  await renderSettings();
 
   await pressControl('radio', 'Dark');
 
@@ -167,7 +167,7 @@ test('the dark appearance applies at once', async () => {
 });
 
 test.each(['Privacy', 'Terms'])('opens %s', async name => {
-  await openSettings();
+  await renderSettings();
 
   await pressButton(new RegExp(`^${name}`));
 
@@ -175,7 +175,7 @@ test.each(['Privacy', 'Terms'])('opens %s', async name => {
 });
 
 test('shows the version', async () => {
-  await openSettings({ appInfo: { version: '2.4.1' } });
+  await renderSettings({ appInfo: { version: '2.4.1' } });
 
   expect(screen.getByLabelText('Version, 2.4.1')).toBeOnTheScreen();
 });
@@ -187,7 +187,7 @@ describe('export', () => {
   };
 
   test('includes photos by default and shows its date', async () => {
-    const { device } = await openSettings(WITH_PHOTO);
+    const { device } = await renderSettings(WITH_PHOTO);
 
     await pressButton('Export data');
     await pressButton('Export');
@@ -197,7 +197,7 @@ describe('export', () => {
   });
 
   test('shares a JSON file when "Include photos" is off', async () => {
-    const { device } = await openSettings(WITH_PHOTO);
+    const { device } = await renderSettings(WITH_PHOTO);
 
     await pressButton('Export data');
     await pressControl('switch', 'Include photos');
@@ -207,7 +207,7 @@ describe('export', () => {
   });
 
   test('shares nothing when the sheet is dismissed', async () => {
-    const { device } = await openSettings();
+    const { device } = await renderSettings();
 
     await pressButton('Export data');
     await pressButton('Dismiss');
@@ -216,7 +216,7 @@ describe('export', () => {
   });
 
   test('names the limit when the photos are too large', async () => {
-    const { services } = await openSettings(WITH_PHOTO);
+    const { services } = await renderSettings(WITH_PHOTO);
     jest.spyOn(services.fileTransfer, 'listArchiveEntries').mockResolvedValue([{ sizeBytes: 3e9 }]);
 
     await pressButton('Export data');
@@ -228,7 +228,7 @@ describe('export', () => {
 
 describe('delete all', () => {
   async function submitDeletion(text, device = {}) {
-    const app = await openSettings({ holds: [buildHold()], device });
+    const app = await renderSettings({ holds: [buildHold()], device });
     await pressButton('Delete all data');
     await fillField('Type “DELETE” to confirm', text);
     await pressButton('Delete everything');

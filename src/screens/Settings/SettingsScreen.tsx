@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { BottomInset } from '../../components/BottomInset';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenBody } from '../../components/Screen';
@@ -18,7 +19,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
   const { t } = useTranslation('settings');
   const { version } = useServices().appInfo;
   return (
-    <Screen>
+    <Screen extendsToBottom>
       <ScreenHeader title={t('title')} />
       <ScreenBody contentContainerStyle={styles.body}>
         <PlusCard />
@@ -35,11 +36,12 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
           />
           <ListRow icon="information-circle-outline" label={t('about.version')} value={version} />
         </RowGroup>
+        <BottomInset />
       </ScreenBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: 20 },
+  body: { paddingBottom: 0, gap: 20 },
 });

@@ -70,10 +70,10 @@ export const analytics = {
     emptyRow: 'no holds',
   },
   empty: {
-    title: 'Nothing to show yet.',
+    title: 'Nothing to show yet',
     message: 'Your charts start with your first decision, when a wait is over.',
     showHolds: 'See your holds',
-    addHold: 'Add your first hold',
+    addHold: 'Add your first item',
   },
   locked: {
     title: 'Watch your savings grow',

@@ -4,8 +4,6 @@ export const capture = {
     label: 'Title',
     placeholder: 'What do you want?',
     rename: 'Rename',
-    empty: 'Give it a name.',
-    tooLong: 'That’s {{length}} characters. Keep it to {{max}}.',
   },
   link: {
     label: 'Link',
@@ -13,7 +11,7 @@ export const capture = {
     invalid: 'That isn’t a web link. It should look like shop.com/item.',
     tooLong: 'That link is longer than {{max}} characters.',
   },
-  price: { label: 'Price', currency: 'Currency: {{currency}}' },
+  price: 'Price',
   status: {
     loading: 'Reading the page…',
     page: 'Price from the page',
@@ -34,7 +32,7 @@ export const capture = {
   goal: {
     label: 'Counts toward',
     none: 'No goal',
-    explanation: 'If you skip this item, its price moves your goal forward.',
+    explanation: 'If you skip this item, its price is added to the goal you choose here.',
     create: 'New goal',
   },
   wait: 'Wait',
@@ -64,8 +62,6 @@ export const capture = {
     },
     edit: { title: 'Discard your changes?', message: 'The item stays as it was.' },
     keep: 'Keep draft',
-    discard: 'Discard',
-    cancel: 'Keep editing',
   },
   noLongerEditable: 'This item was decided or deleted in the meantime, so it can’t be edited.',
   camera: {
@@ -78,8 +74,7 @@ export const capture = {
     goBack: 'Go back',
     denied: {
       title: 'Camera access is off',
-      message:
-        'Allow it in your phone’s settings, or go back and choose a photo from your library.',
+      message: 'Allow it in your phone’s settings, or choose a photo from your library.',
       openSettings: 'Open settings',
     },
     unavailable: {

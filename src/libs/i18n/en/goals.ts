@@ -46,12 +46,9 @@ export const goals = {
     name: {
       label: 'Name',
       placeholder: 'What are you saving for?',
-      empty: 'Give it a name.',
-      tooLong: 'That’s {{length}} characters. Keep it to {{max}}.',
     },
     target: {
       label: 'Target',
-      currency: 'Currency: {{currency}}',
       currencyHint: {
         create: 'The currency can’t be changed later.',
         edit: 'This goal counts skips in {{currency}}.',
@@ -67,8 +64,6 @@ export const goals = {
     close: {
       create: { title: 'Discard this goal?', message: 'It hasn’t been saved yet.' },
       edit: { title: 'Discard your changes?', message: 'The goal stays as it was.' },
-      discard: 'Discard',
-      cancel: 'Keep editing',
     },
   },
 } as const;

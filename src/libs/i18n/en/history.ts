@@ -2,14 +2,14 @@ export const history = {
   filters: { all: 'All', skipped: 'Skipped', bought: 'Bought' },
   recent: { skipped: 'Skipped {{elapsed}}', bought: 'Bought {{elapsed}}' },
   undoDecision: 'Undo {{title}}',
-  categoryFilter: '{{category}} · {{start}} – {{end}}',
+  categoryFilter: '{{category}} · {{range}}',
   removeFilter: 'Remove filter: {{filter}}',
   empty: {
-    title: 'No decisions yet.',
-    message: 'What you skip or buy after a wait shows up here.',
+    title: 'No decisions yet',
+    message: 'When a wait is over, what you skip or buy shows up here.',
   },
   noMatch: {
-    title: 'Nothing found.',
+    title: 'Nothing found',
     message: 'Try another word or filter.',
     showAll: 'Show everything',
   },

@@ -14,10 +14,10 @@ export const holdDetail = {
   price: {
     title: 'Price history',
     alert: 'Price-drop alert',
-    locked: 'Follow this price while you wait',
+    locked: 'Follow it while you wait',
     checked: 'Checked {{elapsed}}',
     notChecked: 'Not checked yet. We look at the page up to twice a day.',
-    alertOff: 'Turn on the alert to follow this price while you wait.',
+    alertOff: 'Turn on the alert to follow this price.',
     noPriceYet: 'No price found so far. We’ll try again later.',
     unreadable: 'Can’t read price from this page',
     chart: 'Price history: {{prices}}',

@@ -1,6 +1,5 @@
 export const home = {
   thisMonth: '+{{amount}} this month',
-  otherCurrencies: 'Also saved {{amounts}}',
   readyTitle: 'Ready to decide',
   waitingTitle: 'On hold',
   decide: 'Decide',

@@ -19,7 +19,7 @@ export const legal = {
   topics: {
     links: {
       title: 'Links you add',
-      text: 'When you share or enter a link, the app loads that page and its picture to fill in the details. Those sites see the link and your IP address. No cookies are sent. To stop this, turn off “Fill in details from links” in Settings.',
+      text: 'When you share or enter a link, the app loads that page and its photo to fill in the details. Those sites see the link and your IP address. No cookies are sent. To stop this, turn off “Fill in details from links” in Settings.',
     },
     priceChecks: {
       title: 'Price checks',

@@ -5,7 +5,7 @@ export const onboarding = {
   cards: {
     capture: {
       title: 'Tempted? Share it',
-      message: 'Send it here from any app or shop instead of buying it. No account, no bank.',
+      message: 'Send it here from any app instead of buying it. No account, no bank.',
       button: 'Share to Wantwait',
     },
     wait: {
@@ -19,7 +19,7 @@ export const onboarding = {
     },
   },
   reminders: {
-    title: 'Know when it’s time',
+    title: 'Get a reminder',
     message: 'One reminder when a wait ends, silent at night. Nothing to sell you.',
     enable: 'Turn on reminders',
     decline: 'Not now',
@@ -28,5 +28,6 @@ export const onboarding = {
     title: 'Your currency',
     message: 'Money Saved is counted in it. You can change it later in Settings.',
     finish: 'Get started',
+    import: 'Import from another phone',
   },
 } as const;

@@ -1,8 +1,7 @@
 export const recovery = {
   unreadable: {
     title: 'We can’t read your data',
-    message:
-      'Nothing has been changed or deleted. Try again, and if that doesn’t help, restart your phone.',
+    message: 'Nothing was changed or deleted. Try again, or restart your phone.',
   },
   newerVersion: {
     title: 'Update Wantwait',
@@ -14,7 +13,7 @@ export const recovery = {
   exportFailed: 'Couldn’t make a copy of your data. Restart your phone and try again.',
   reset: {
     open: 'Reset the app',
-    title: 'Delete everything and start over?',
+    title: 'Reset the app?',
     message:
       'This removes every hold, goal and photo from this phone, and it can’t be undone. Export the raw data first to keep a copy.',
     confirm: 'Delete and start over',
@@ -22,6 +21,6 @@ export const recovery = {
   },
   renderError: {
     title: 'Something went wrong',
-    message: 'This screen couldn’t be shown. Your holds and savings are safe on this phone.',
+    message: 'This screen couldn’t be shown. Your holds and savings are safe.',
   },
 } as const;

@@ -11,7 +11,7 @@ export const settings = {
     currency: 'Currency',
     defaultWait: 'Default wait',
     autofill: 'Fill in details from links',
-    autofillDetail: 'Name, price and picture',
+    autofillDetail: 'Name, price, photo',
   },
   hourlyPay: {
     title: 'Hourly pay',
@@ -57,7 +57,7 @@ export const settings = {
     restoreStatuses: {
       pending: 'Checking with the store…',
       restored: 'Plus is active on this phone.',
-      nothingToRestore: 'This store account has no active subscription.',
+      nothingToRestore: 'This store account doesn’t have Plus.',
       offline: 'Connect to the internet, then try again.',
       timeout: 'The store didn’t answer. Try again in a moment.',
       cancelled: 'Sign in to the store to restore.',

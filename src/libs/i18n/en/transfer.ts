@@ -4,7 +4,7 @@ export const transfer = {
     message:
       'Saves your holds, goals and settings in one file that you can import on any phone. Anyone who has the file can read it.',
     includePhotos: 'Include photos',
-    includePhotosDetail: 'Makes a larger, zipped file',
+    includePhotosDetail: 'Makes a larger file',
     confirm: 'Export',
     pending: 'Preparing your file…',
     failed: 'Couldn’t export. Your phone may be out of storage.',
@@ -15,7 +15,7 @@ export const transfer = {
     title: 'Import data',
     introTitle: 'Bring your data back',
     introMessage:
-      'Choose a .json or .zip file that you exported from Wantwait. You’ll see what it adds before anything changes.',
+      'Choose the file from “Export data” in Wantwait’s Settings. You’ll see what it adds before it’s imported.',
     chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',
     readFailed: 'Couldn’t open that file, so nothing changed. Try saving it to your phone first.',
@@ -42,7 +42,7 @@ export const transfer = {
   },
   importErrors: {
     empty: 'This file is empty. Export it again.',
-    damaged: 'This file is incomplete or damaged. Download it again, or make a new export.',
+    damaged: 'This file is incomplete or damaged. Download or export it again.',
     notAnExport:
       'This isn’t a Wantwait export. Choose the .json or .zip file just as “Export data” made it.',
     invalidEncoding:

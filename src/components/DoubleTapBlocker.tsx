@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Absorbs touches just after it mounts, so a double tap cannot reach the button that appears next. */
 export function DoubleTapBlocker(): ReactElement | null {
