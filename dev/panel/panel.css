@@ -20,6 +20,8 @@ body {
   border-radius: 36px;
   background: #fff;
   box-shadow: 0 12px 40px rgb(38 35 31 / 18%);
+  /* Without a layer of its own, Chromium paints the frame past its rounded corners. */
+  will-change: transform;
 }
 #panel {
   box-sizing: border-box;

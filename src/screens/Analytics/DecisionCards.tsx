@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { Analytics } from '../../domain/analytics/computeAnalytics';
 import { useFormatter } from '../../libs/hooks/useFormatter';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../libs/hooks/useIsNarrowWindow';
 import type { ColorName } from '../../libs/theme';
 import { SkipRateCard } from './SkipRateCard';
@@ -59,7 +60,8 @@ interface FigureCardProps {
 
 function FigureCard({ label, value, color, fillsColumn = false }: FigureCardProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsNarrowWindow() && !isLargeText;
   return (
     <Card
       accessible
@@ -70,7 +72,7 @@ function FigureCard({ label, value, color, fillsColumn = false }: FigureCardProp
         {label}
       </AppText>
       <AppText
-        variant={isNarrow ? 'section' : 'heading'}
+        variant={isCompact ? 'section' : 'heading'}
         weight="bold"
         color={color}
         numberOfLines={1}

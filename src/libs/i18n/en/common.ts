@@ -85,7 +85,7 @@ export const common = {
     zero: 'The amount must be more than zero.',
     tooLarge: 'The most you can enter is {{max}}.',
     tooManyDecimals: 'That’s too many decimals for {{currency}}. Write it like {{example}}.',
-    ambiguousSeparator: 'That could be thousands or decimals. Write it like {{example}}.',
+    ambiguousSeparator: 'That could be thousands or decimals.\nWrite it like {{example}}.',
     currencyMismatch: 'That symbol isn’t {{currency}}. Change the currency or remove the symbol.',
   },
 } as const;

@@ -20,7 +20,7 @@ export const onboarding = {
   },
   reminders: {
     title: 'Get a reminder',
-    message: 'One reminder when a wait ends, silent at night. Nothing to sell you.',
+    message: 'Just one when a wait ends, and silent at night. Nothing to sell you.',
     enable: 'Turn on reminders',
     decline: 'Not now',
   },
