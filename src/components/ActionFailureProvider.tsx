@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionFailureContext, type ActionFailure } from '../libs/hooks/useAction';
 import { useAnnouncement } from '../libs/hooks/useAnnouncement';
-import { MAX_BAR_FONT_SCALE } from '../libs/theme';
+import { HEADER_HEIGHT, MAX_BAR_FONT_SCALE } from '../libs/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 12,
     right: 12,
-    marginTop: 4,
+    marginTop: HEADER_HEIGHT,
     paddingVertical: 10,
     paddingEnd: 4,
     flexDirection: 'row',

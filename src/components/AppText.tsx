@@ -37,6 +37,7 @@ export function AppText({
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isCentered && styles.centered,
         isTabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.shrinkable,
         style,
       ]}
       {...textProps}
@@ -46,5 +47,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  // iOS shrinks only the font, so text with a fixed line height may never fit.
+  shrinkable: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { DARK_COLORS, MAX_FONT_SCALES, TEXT_STYLES, useColors } from '../libs/theme';
+
+const SELECTION_ALPHA_HEX = '55';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,7 +15,12 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      // iOS makes the selection translucent by itself.
+      selectionColor={
+        Platform.OS === 'android' ? colors.accent + SELECTION_ALPHA_HEX : colors.accent
+      }
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       keyboardAppearance={colors === DARK_COLORS ? 'dark' : 'light'}
       style={[styles.input, { color: colors.textPrimary }, style]}
       {...inputProps}

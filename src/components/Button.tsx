@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import {
   BUTTON_HEIGHT,
@@ -47,11 +48,13 @@ export function Button({
   isLoading = false,
   style,
 }: ButtonProps): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const { text, fill } = VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      accessibilityHint={hasPlusBadge ? t('needsPlus') : undefined}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

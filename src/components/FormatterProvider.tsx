@@ -5,7 +5,7 @@ import { useServices } from '../libs/hooks/useAppStore';
 import { useClockValue } from '../libs/hooks/useClockValue';
 import { FormatterContext } from '../libs/hooks/useFormatter';
 
-/** Renews the formatter at midnight and in a new time zone, so "Today" is always today. */
+/** Renews the formatter whenever the local day changes, so "Today" is always today. */
 export function FormatterProvider({ children }: { children: ReactNode }): ReactElement {
   const { appInfo } = useServices();
   const todayStartMs = useClockValue(getDayStart);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { PlusBadge } from './PlusBadge';
@@ -12,6 +13,7 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({ onPress, hasPlusBadge = false, ...content }: ListRowProps): ReactElement {
+  const { t } = useTranslation();
   if (onPress === undefined) {
     return (
       <View accessible aria-label={getRowLabel(content)}>
@@ -21,7 +23,11 @@ export function ListRow({ onPress, hasPlusBadge = false, ...content }: ListRowPr
   }
   const hasChevron = !hasPlusBadge && !content.isDestructive;
   return (
-    <Touchable aria-label={getRowLabel(content)} onPress={() => onPress()}>
+    <Touchable
+      aria-label={getRowLabel(content)}
+      accessibilityHint={hasPlusBadge ? t('needsPlus') : undefined}
+      onPress={() => onPress()}
+    >
       <RowContent {...content}>
         {hasPlusBadge && <PlusBadge />}
         {hasChevron && <Icon name="chevron-forward" size={17} color="textMuted" />}

@@ -35,7 +35,7 @@ export function ProgressRing({
   return (
     <View style={[styles.container, { width: size, height: size }]}>
       <View aria-hidden style={styles.ring}>
-        <Svg width={size} height={size}>
+        <Svg width={size} height={size} viewBox={`0 0 ${size} ${size}`}>
           <Circle {...circleProps} stroke={colors.border} />
           <AnimatedCircle
             {...circleProps}

@@ -16,6 +16,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
   return (
     <Pressable
       role="button"
+      needsOffscreenAlphaCompositing
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrowWindow } from '../libs/hooks/useIsNarrowWindow';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, useColors } from '../libs/theme';
 import { AppText } from './AppText';
+import { TAB_ROLE } from './tabRole';
 import { Touchable } from './Touchable';
 
 interface UnderlineTabsProps<Value> {
@@ -25,7 +26,7 @@ export function UnderlineTabs<Value extends string>({
         return (
           <Touchable
             key={value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
             style={[styles.tab, isSelected && { borderColor: colors.textPrimary }]}

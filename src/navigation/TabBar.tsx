@@ -7,6 +7,7 @@ import { AppText } from '../components/AppText';
 import { DoubleTapBlocker } from '../components/DoubleTapBlocker';
 import { Icon } from '../components/Icon';
 import { PlusBadge } from '../components/PlusBadge';
+import { TAB_ROLE } from '../components/tabRole';
 import { Touchable } from '../components/Touchable';
 import { useTier } from '../libs/hooks/useAppStore';
 import { useIsNarrowWindow } from '../libs/hooks/useIsNarrowWindow';
@@ -68,10 +69,12 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
   const { t } = useTranslation();
   const { hasAnalytics } = useTier();
   const isNarrow = useIsNarrowWindow();
+  const isLocked = name === 'Analytics' && !hasAnalytics;
   const color = isSelected ? 'textPrimary' : 'textMuted';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
+      accessibilityHint={isLocked ? t('needsPlus') : undefined}
       aria-selected={isSelected}
       aria-label={t(`tabs.${name}`)}
       onPress={onPress}
@@ -91,7 +94,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
       >
         {t(`tabs.${name}`)}
       </AppText>
-      {name === 'Analytics' && !hasAnalytics && (
+      {isLocked && (
         <View style={[styles.badge, isNarrow && styles.narrowBadge]}>
           <PlusBadge />
         </View>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildHold, buildReadyHold, buildSkippedHold } from '../../test/support/builders';
 import { renderApp, renderProcess, simulateEvent } from '../../test/support/renderApp';
 import { createTestEnvironment } from '../../test/support/testEnvironment';
-import { fillNewHold, openTab, pressButton } from '../../test/support/userActions';
+import { fillNewHold, getTab, openTab, pressButton } from '../../test/support/userActions';
 import { HOUR_MS } from '../domain/time/duration';
 
 const NOTIFICATION = { id: 'reminder', holdId: 'kettle' };
@@ -48,7 +48,7 @@ test('opens Home for a hold that was deleted', async () => {
 
   await pressNotification(services);
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(getTab('Home')).toBeSelected();
 });
 
 test('returns to an open form after a Decision that a notification opened', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../src/components/tabRole';
 import { flushPromises } from './testEnvironment';
 
 /** Presses the control with that role and accessible name, and waits for the app to react. */
@@ -16,7 +17,11 @@ export function pressButton(name) {
 }
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
+}
+
+export function getTab(name) {
+  return screen.getByRole(TAB_ROLE, { name });
 }
 
 /** Replaces the text of the field in one change, as a paste does. */

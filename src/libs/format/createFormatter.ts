@@ -9,6 +9,7 @@ import { DAY_MS, DAYS_PER_WEEK } from '../../domain/time/duration';
 import type { AppInfo } from '../../services/appInfo.service';
 import { i18n } from '../i18n/i18n';
 
+const NOON_HOUR = 12;
 const EXAMPLE_AMOUNT = '1299';
 
 /** Amounts and dates in the device's locale. */
@@ -40,7 +41,9 @@ export function createFormatter(
     const allOptions = { hourCycle: uses24HourClock ? 'h23' : 'h12', ...options } as const;
     const format = dateTimeFormats.get(cacheKey) ?? new Intl.DateTimeFormat(locale, allOptions);
     dateTimeFormats.set(cacheKey, format);
-    return format.format(timeMs);
+    // After a change of time zone, Hermes keeps the old one for `Date` but not for `Intl`. A date
+    // is formatted at noon, where both agree on the day.
+    return format.format(options.hour ? timeMs : new Date(timeMs).setHours(NOON_HOUR));
   }
 
   // Rounding absorbs the hour that a daylight saving change adds or removes.

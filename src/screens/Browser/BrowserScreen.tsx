@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +12,7 @@ import { getNavigationKind } from '../../domain/link/getNavigationKind';
 import { getDisplayHost, isWebUrl, upgradeToHttps } from '../../domain/link/parseLink';
 import { useAction } from '../../libs/hooks/useAction';
 import { useServices } from '../../libs/hooks/useAppStore';
+import { useBackButton } from '../../libs/hooks/useBackButton';
 import { useColors } from '../../libs/theme';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { BrowserViewHandle } from '../../services/browser.service';
@@ -33,18 +33,7 @@ export function BrowserScreen({ route }: StackScreenProps<'Browser'>): ReactElem
   );
   const canGoBack = location.canGoBack && !hasFailed;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !canGoBack) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        viewRef.current?.goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [canGoBack]),
-  );
+  useBackButton(canGoBack, () => viewRef.current?.goBack());
 
   function shouldLoadUrl(url: string): boolean {
     const kind = getNavigationKind(url);

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { SheetTextField } from '../../components/SheetTextField';
 import { MAX_NOTE_LENGTH } from '../../domain/hold/hold';
 import { collapseWhitespace } from '../../domain/text/collapseWhitespace';
 import { truncateText } from '../../domain/text/truncateText';
@@ -37,13 +37,12 @@ export function NoteRow({ ref, note, onChange }: NoteRowProps): ReactElement {
         onPress={openSheet}
       />
       <Sheet title={t('note.label')} {...sheetProps}>
-        <TextField
+        <SheetTextField
           label={t('note.field')}
           placeholder={t('note.placeholder')}
           value={note}
           onChangeText={onChange}
           multiline
-          autoFocus
           error={lengths.length > MAX_NOTE_LENGTH ? t('note.tooLong', lengths) : undefined}
         />
         <AppText variant="footnote" color="textMuted" isTabular style={styles.length}>

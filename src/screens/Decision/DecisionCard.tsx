@@ -59,7 +59,7 @@ function Scrim(): ReactElement {
   const { scrim } = useColors();
   const gradientId = useId();
   return (
-    <View aria-hidden style={styles.scrim}>
+    <View aria-hidden needsOffscreenAlphaCompositing style={styles.scrim}>
       <Svg width="100%" height={SCRIM_FADE_HEIGHT}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">

@@ -41,6 +41,8 @@ export function HomeScreen(): ReactElement {
             </Animated.View>
           )}
           itemLayoutAnimation={LinearTransition}
+          // On Android, clipping makes a row blink during a layout transition.
+          removeClippedSubviews={false}
           skipEnteringExitingAnimations
           contentContainerStyle={styles.content}
           ListHeaderComponent={

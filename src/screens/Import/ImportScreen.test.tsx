@@ -3,7 +3,7 @@ import exportFixture from '../../../test/fixtures/exportV1.json';
 import { buildSkippedHold } from '../../../test/support/builders';
 import { renderApp } from '../../../test/support/renderApp';
 import { buildExportContent } from '../../../test/support/transferFiles';
-import { pressButton } from '../../../test/support/userActions';
+import { getTab, pressButton } from '../../../test/support/userActions';
 
 const CONTENT = buildExportContent();
 const { holds, goals, pricePoints } = exportFixture;
@@ -43,7 +43,7 @@ test('Home shows the imported total after confirmation', async () => {
   await pressButton('Import');
   await pressButton('Done');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(getTab('Home')).toBeSelected();
   expect(screen.getByLabelText('Money Saved: $120.00')).toBeOnTheScreen();
 });
 

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reani
 import { Button } from '../../components/Button';
 import { ScreenFooter } from '../../components/Screen';
 import { useAnimatedValue } from '../../libs/hooks/useAnimatedValue';
+import { useBackButton } from '../../libs/hooks/useBackButton';
 import { TRANSITION_DURATION_MS, useColors } from '../../libs/theme';
 import { CaptureIllustration, DecideIllustration, WaitIllustration } from './Illustrations';
 import { OnboardingPage } from './OnboardingPage';
@@ -24,15 +25,14 @@ export function IntroductionStep({ onDone }: { onDone: () => void }): ReactEleme
   const pagerRef = useRef<ScrollView>(null);
   const visibleIndexRef = useRef(0);
   const [pageIndex, setPageIndex] = useState(0);
+  const isLastPage = pageIndex === CARDS.length - 1;
 
-  function showNextPage(): void {
-    if (pageIndex === CARDS.length - 1) {
-      onDone();
-      return;
-    }
-    setPageIndex(pageIndex + 1);
-    pagerRef.current?.scrollTo({ x: (pageIndex + 1) * width, animated: !isMotionReduced });
+  function showPage(index: number): void {
+    setPageIndex(index);
+    pagerRef.current?.scrollTo({ x: index * width, animated: !isMotionReduced });
   }
+
+  useBackButton(pageIndex > 0, () => showPage(pageIndex - 1));
 
   function handleScroll(offsetX: number): void {
     const nearestIndex = Math.round(offsetX / width);
@@ -74,7 +74,7 @@ export function IntroductionStep({ onDone }: { onDone: () => void }): ReactEleme
         ))}
       </View>
       <ScreenFooter>
-        <Button label={t('next')} onPress={showNextPage} />
+        <Button label={t('next')} onPress={isLastPage ? onDone : () => showPage(pageIndex + 1)} />
       </ScreenFooter>
     </>
   );

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import exportFixture from '../../../test/fixtures/exportV1.json';
+import { installBackButton } from '../../../test/support/hardwareBackButton';
 import { renderApp } from '../../../test/support/renderApp';
 import { buildExportContent } from '../../../test/support/transferFiles';
-import { fillField, pressButton, pressControl } from '../../../test/support/userActions';
+import { fillField, getTab, pressButton, pressControl } from '../../../test/support/userActions';
 
 function renderFirstRun({ appInfo = {}, device = {} } = {}) {
   return renderApp({
@@ -103,7 +105,7 @@ describe('import from another phone', () => {
     await pressButton('Import');
     await pressButton('Done');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
     expect(screen.getByLabelText('Money Saved: €129.50')).toBeVisible();
   });
 
@@ -125,3 +127,23 @@ describe('import from another phone', () => {
     expect(screen.getByLabelText('Money Saved: €129.50')).toBeVisible();
   });
 });
+
+if (Platform.OS === 'android') {
+  test.each([
+    [['Next'], 'Tempted? Share it'],
+    [['Skip', 'Not now'], 'Get a reminder'],
+  ])(
+    'goes back one page after %j on the hardware back button',
+    async (buttonNames, expectedTitle) => {
+      const pressBackButton = installBackButton();
+      await renderFirstRun();
+      for (const buttonName of buttonNames) {
+        await pressButton(buttonName);
+      }
+
+      await pressBackButton();
+
+      expect(screen.getByRole('heading')).toHaveTextContent(expectedTitle);
+    },
+  );
+}

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { HeaderBar } from '../../components/ScreenHeader';
 import { TextButton } from '../../components/TextButton';
 import { Wordmark } from '../../components/Wordmark';
+import { useBackButton } from '../../libs/hooks/useBackButton';
 import { CurrencyStep } from './CurrencyStep';
 import { IntroductionStep } from './IntroductionStep';
 import { RemindersStep } from './RemindersStep';
@@ -14,6 +15,9 @@ import { RemindersStep } from './RemindersStep';
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation('onboarding');
   const [step, setStep] = useState<'introduction' | 'reminders' | 'currency'>('introduction');
+  useBackButton(step !== 'introduction', () =>
+    setStep(step === 'currency' ? 'reminders' : 'introduction'),
+  );
   return (
     <Screen>
       <HeaderBar

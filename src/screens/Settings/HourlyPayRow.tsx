@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { SheetTextField } from '../../components/SheetTextField';
 import type { Money } from '../../domain/money/currency';
 import { formatPriceInput } from '../../domain/money/formatAmount';
 import { parsePriceInput } from '../../domain/money/parsePriceInput';
@@ -62,13 +62,12 @@ function HourlyPayForm({ onSaved }: { onSaved: () => void }): ReactElement {
   return (
     <>
       <AppText color="textMuted">{t('hourlyPay.message')}</AppText>
-      <TextField
+      <SheetTextField
         label={t('hourlyPay.field', { currency })}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitForm}
         inputMode="decimal"
-        autoFocus
         selectTextOnFocus
         error={hasSubmitted && !amount.ok ? formatAmountError(amount.error, currency) : undefined}
       />

@@ -24,6 +24,7 @@ export const common = {
     add: 'Add a hold',
   },
   plus: 'Plus',
+  needsPlus: 'Needs Plus',
   moneySaved: 'Money Saved',
   otherSavings: 'Also saved {{amounts}}',
   labelledValue: '{{label}}: {{value}}',
