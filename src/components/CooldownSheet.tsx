@@ -19,7 +19,7 @@ interface CooldownFormProps {
   onSelect: (cooldownHours: number) => void;
 }
 
-/** Closes itself when a length is confirmed. */
+/** Closes itself when a preset is pressed or a custom length is confirmed. */
 export function CooldownSheet({
   isVisible,
   onClose,
@@ -52,7 +52,7 @@ function CooldownForm({ cooldownHours, startMs, onSelect }: CooldownFormProps): 
             key={hours}
             label={formatCooldown(hours)}
             isSelected={hours === selectedHours}
-            onPress={() => setInput(convertToCooldownInput(hours))}
+            onPress={() => onSelect(hours)}
             style={styles.preset}
           />
         ))}

@@ -17,6 +17,7 @@ import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import type { RootStackParamList } from './routes';
+import { ScreenLayout } from './ScreenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -32,7 +33,10 @@ export function RootNavigator(): ReactElement {
   };
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />

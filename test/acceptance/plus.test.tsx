@@ -48,7 +48,7 @@ test('8: a cooldown of 1 hour on Plus ends an hour after creation', async () => 
   await fillNewHold('Kettle', '45');
   await pressButton('Wait, 72 hours');
   await pressControl('radio', '1 hour');
-  await pressButton('Done');
+  expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
   await pressButton('Save');
 
   expect(store.getData().holds).toMatchObject([{ createdAt: NOW_MS, endsAt: NOW_MS + HOUR_MS }]);

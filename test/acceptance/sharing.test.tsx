@@ -66,6 +66,43 @@ test('a share during another draft says that it waits, and opens after that draf
   expect(getFormValues()).toEqual(LAMP_VALUES);
 });
 
+test('a share brings Capture to the front when another screen covers it', async () => {
+  const { controls } = await renderAppWithShops({ holds: [buildHold({ url: lamp.url })] });
+  await sharePayload(controls, LAMP_SHARE);
+  await pressButton('Open it');
+
+  await sharePayload(controls, { url: satchel.url });
+
+  expect(screen.getByText('Another item you shared opens after this one.')).toBeVisible();
+  expect(getFormValues()).toEqual(LAMP_VALUES);
+});
+
+test('a share leaves a goal form above Capture open, and says that it waits', async () => {
+  const { controls } = await renderAppWithShops();
+  await fillNewHold('Garden chair', '59');
+  await pressButton(/^Counts toward/);
+  await pressButton('New goal');
+  await fillField('Name', 'Trip');
+
+  await sharePayload(controls, LAMP_SHARE);
+
+  expect(screen.queryByText('Discard this goal?')).toBeNull();
+  expect(screen.getByText('An item you shared is waiting for you.')).toBeVisible();
+});
+
+test('saving a share returns to the goal form that it interrupted', async () => {
+  const { controls } = await renderAppWithShops();
+  await openTab('Goals');
+  await pressButton('New goal');
+  await fillField('Name', 'Trip');
+  await sharePayload(controls, LAMP_SHARE);
+
+  await pressButton('Save');
+
+  expect(screen.queryByText('Discard this goal?')).toBeNull();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Trip');
+});
+
 test('a share does not wait behind an empty form', async () => {
   const { controls } = await renderAppWithShops();
   await pressButton('Add a hold');

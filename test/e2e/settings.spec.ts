@@ -44,7 +44,7 @@ test('preferences survive a reload', async ({ page }) => {
   await pressControl(page, 'radio', 'Euro, EUR');
   await pressButtons(page, /^Default wait/);
   await pressControl(page, 'radio', '7 days');
-  await pressButtons(page, 'Done', /^Hourly pay/);
+  await pressButtons(page, /^Hourly pay/);
   await getField(page, 'Pay per hour in EUR').fill('18,5');
   await pressButtons(page, 'Save');
   await pressControl(page, 'switch', 'When a price drops');

@@ -43,6 +43,9 @@ defineScreenshot('capture-uncertain', FREE, page =>
 defineScreenshot('capture-no-price', FREE, page =>
   sharePayload(page, SAMPLE_SHARES['No price'], 'No price found'),
 );
+defineScreenshot('capture-unreadable', FREE, page =>
+  sharePayload(page, { url: 'https://lights.example/gone' }, 'Couldn’t read the page'),
+);
 defineScreenshot('capture-duplicate', FREE, page =>
   sharePayload(page, { url: SAMPLE_PRODUCTS.satchel.url }, 'Price from the page'),
 );

@@ -47,6 +47,7 @@ defineGoalScreenshot('goal-no-skips', NO_HOLDS, ['New goal'], async page => {
 });
 
 defineGoalScreenshot('goal-form', NO_HOLDS, ['New goal']);
+defineGoalScreenshot('goal-form-with-holds', PLUS, [TRIP, 'Delete', 'Delete goal', 'New goal']);
 defineGoalScreenshot('goal-form-edit', PLUS, [TRIP, 'Edit']);
 defineGoalScreenshot('goal-form-errors', NO_HOLDS, ['New goal', 'Save goal']);
 defineGoalScreenshot('goal-form-large-text', PLUS_LARGE_TEXT, ['New goal'], fillGoalForm);

@@ -23,7 +23,7 @@ interface AutofillPrice {
 }
 
 /** Returns the draft's link when autofill is on and that page has not filled the form yet. */
-export function getUnreadLink(draft: HoldDraft, settings: Settings): string | null {
+export function getPendingAutofillUrl(draft: HoldDraft, settings: Settings): string | null {
   const url = parseLink(draft.urlText);
   return settings.linkAutofillEnabled && url !== draft.autofillUrl ? url : null;
 }

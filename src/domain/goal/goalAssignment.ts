@@ -1,6 +1,7 @@
 import type { AppData } from '../appData';
 import type { Hold } from '../hold/hold';
 import { isActiveHold } from '../hold/holdStatus';
+import { applyUserChange } from '../records';
 import type { Goal } from './goal';
 import { canCreditGoal } from './goalCredit';
 
@@ -17,6 +18,21 @@ function getLastUseTime(goal: Goal, holds: Hold[]): number {
   return holds
     .filter(hold => hold.goalId === goal.id)
     .reduce((latestMs, hold) => Math.max(latestMs, hold.createdAt), goal.createdAt);
+}
+
+/** True when a new goal in `currency` can be assigned to `hold`. */
+export function isAssignableHold(hold: Hold, currency: string): boolean {
+  return isActiveHold(hold) && hold.goalId === null && hold.currency === currency;
+}
+
+/** Assigns `goal` to every assignable hold. Returns the same array when no hold changes. */
+export function assignGoalToHolds(holds: Hold[], goal: Goal, nowMs: number): Hold[] {
+  const shouldAssign = (hold: Hold): boolean => isAssignableHold(hold, goal.currency);
+  return holds.some(shouldAssign)
+    ? holds.map(hold =>
+        shouldAssign(hold) ? applyUserChange(hold, { goalId: goal.id }, nowMs) : hold,
+      )
+    : holds;
 }
 
 /**

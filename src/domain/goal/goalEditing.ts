@@ -3,8 +3,12 @@ import { applyUserChange, findById, removeById, upsertById } from '../records';
 import { createFailure, createSuccess } from '../result';
 import { canAddGoal } from '../tier/tierRules';
 import type { Goal, GoalInput } from './goal';
+import { assignGoalToHolds } from './goalAssignment';
 
-export type NewGoal = GoalInput & Pick<Goal, 'id' | 'currency'>;
+export interface NewGoal extends GoalInput, Pick<Goal, 'id' | 'currency'> {
+  /** Also assigns the goal to the active holds in its currency that have none. */
+  shouldAssignHolds?: boolean;
+}
 
 /** Does nothing when the id exists, so a double tap creates one goal. */
 export function createGoal(data: AppData, newGoal: NewGoal, nowMs: number): DataChange {
@@ -14,15 +18,17 @@ export function createGoal(data: AppData, newGoal: NewGoal, nowMs: number): Data
   if (!canAddGoal(data)) {
     return createFailure('goalLimit');
   }
+  const { shouldAssignHolds, ...goalFields } = newGoal;
   const goal: Goal = {
-    ...newGoal,
+    ...goalFields,
     creditedMinor: 0,
     reachedAt: null,
     archived: false,
     createdAt: nowMs,
     updatedAt: nowMs,
   };
-  return createSuccess({ ...data, goals: [...data.goals, goal] });
+  const holds = shouldAssignHolds ? assignGoalToHolds(data.holds, goal, nowMs) : data.holds;
+  return createSuccess({ ...data, holds, goals: [...data.goals, goal] });
 }
 
 export function editGoal(data: AppData, id: string, input: GoalInput, nowMs: number): DataChange {

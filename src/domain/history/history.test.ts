@@ -10,7 +10,12 @@ const MIDNIGHT_MS = new Date(2027, 0, 9).getTime();
 const HOLDS = [
   buildSkippedHold({ title: 'Lamp', decidedAt: MIDNIGHT_MS, category: 'home' }),
   buildSkippedHold({ title: 'Café table', decidedAt: MIDNIGHT_MS - 1, category: 'home' }),
-  buildBoughtHold({ title: 'Shoes', decidedAt: NOW_MS, note: 'For the marathon' }),
+  buildBoughtHold({
+    title: 'Shoes',
+    decidedAt: NOW_MS,
+    note: 'For the marathon',
+    url: 'https://www.fleetfeet.example/products/7',
+  }),
   buildReadyHold({ title: 'Satchel' }),
 ];
 
@@ -35,6 +40,11 @@ test.each([
   [{ query: 'CAFE ' }, [['Café table']]],
   [{ query: 'marathon' }, [['Shoes']]],
   [{ query: 'marathon', decision: 'skipped' }, []],
+  [{ query: 'Home' }, [['Lamp'], ['Café table']]],
+  [{ query: 'Fleet Feet' }, [['Shoes']]],
+  [{ query: 'products' }, []],
+  [{ query: 'https' }, []],
+  [{ query: 'undefined' }, []],
   [{ query: 'null' }, []],
 ])('filters by %j and omits empty days', (filter, expectedTitles) => {
   expect(filterTitles(filter)).toEqual(expectedTitles);

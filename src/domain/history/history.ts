@@ -39,17 +39,23 @@ export function groupHistoryByDay(holds: Hold[]): HistoryDay[] {
   return days;
 }
 
-/** `query` searches titles and notes. */
+/** `query` searches titles, notes, categories and the host names of links. */
 export function filterHistory(days: HistoryDay[], filter: HistoryFilter): HistoryDay[] {
   const { decision, query, categoryFilter } = filter;
   const matchesQuery = createTextMatcher(query);
   const isMatch = (hold: DecidedHold): boolean =>
     (decision === 'all' || hold.status === decision) &&
     (categoryFilter === undefined || matchesCategoryFilter(hold, categoryFilter)) &&
-    (query === '' || matchesQuery(`${hold.title} ${hold.note ?? ''}`));
+    (query === '' || matchesQuery(getSearchText(hold)));
   return days
     .map(({ startMs, holds }) => ({ startMs, holds: holds.filter(isMatch) }))
     .filter(day => day.holds.length > 0);
+}
+
+function getSearchText({ title, note, category, url }: Hold): string {
+  // A stored link is always `scheme://host/…`, and the URL parser is too slow to run per hold.
+  const host = url?.split('/', 3)[2];
+  return `${title} ${note ?? ''} ${category ?? ''} ${host ?? ''}`;
 }
 
 function matchesCategoryFilter(hold: DecidedHold, filter: CategoryFilter): boolean {

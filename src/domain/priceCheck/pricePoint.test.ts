@@ -38,3 +38,16 @@ test('ends at the checked price after the saved price was edited', () => {
     { price: 100, checkedAt: 30 },
   ]);
 });
+
+test('does not extend the price to a failed check', () => {
+  const failedHold = {
+    ...hold,
+    lastCheckedAt: 30,
+    lastCheckedPrice: 80,
+    priceCheckFailureCount: 1,
+  };
+
+  const history = listPriceHistory(failedHold, [buildPoint(80, 10)]);
+
+  expect(history.at(-1)).toMatchObject({ price: 80, checkedAt: 10 });
+});

@@ -11,7 +11,10 @@ export interface PricePoint extends TimedPrice {
   holdId: string;
 }
 
-/** Returns the saved price, then each change in time order, then the latest check if it is later. */
+/**
+ * Returns the saved price, then each change in time order, then the latest check if it is later and
+ * found a price.
+ */
 export function listPriceHistory(
   hold: Hold,
   pricePoints: PricePoint[],
@@ -22,7 +25,7 @@ export function listPriceHistory(
     .sort((first, second) => first.checkedAt - second.checkedAt);
   const { price, checkedAt } = changes.at(-1) ?? savedPrice;
   const lastCheckedAt = hold.lastCheckedAt ?? checkedAt;
-  return lastCheckedAt > checkedAt
+  return lastCheckedAt > checkedAt && hold.priceCheckFailureCount === 0
     ? [savedPrice, ...changes, { price: hold.lastCheckedPrice ?? price, checkedAt: lastCheckedAt }]
     : [savedPrice, ...changes];
 }

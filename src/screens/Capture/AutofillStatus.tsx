@@ -11,6 +11,7 @@ const PILL_PROPS = {
   share: { tone: 'success', icon: 'checkmark' },
   uncertain: { tone: 'accent', icon: 'alert-circle-outline' },
   offline: { icon: 'cloud-offline-outline' },
+  unreadable: { icon: 'alert-circle-outline' },
   noPrice: {},
 } satisfies Record<string, Partial<ComponentProps<typeof StatusPill>>>;
 
@@ -42,5 +43,5 @@ function getStatus({ priceSource, priceText }: HoldDraft, pageStatus: PageStatus
   if (priceText !== '' || pageStatus === 'idle') {
     return null;
   }
-  return pageStatus === 'offline' ? 'offline' : 'noPrice';
+  return pageStatus === 'loaded' ? 'noPrice' : pageStatus;
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppStore } from '../../libs/hooks/useAppStore';
+import { useScrollIntoView } from '../../libs/hooks/useScrollIntoView';
 import { SheetListenerContext } from '../../libs/hooks/useSheetVisibility';
 import type { StackScreenProps } from '../../navigation/routes';
 import { createDraftEditor } from '../../store/capture/draftEditor';
@@ -18,10 +19,10 @@ import { PendingShareNotice } from './PendingShareNotice';
 import { PriceSection } from './PriceSection';
 import { SaveFooter } from './SaveFooter';
 import { TitleField } from './TitleField';
+import { useAutofillRetry } from './useAutofillRetry';
 import { DraftEditorContext, useDraftEditor } from './useDraftEditor';
 import { useFieldFocus } from './useFieldFocus';
 import { useSaveDraft } from './useSaveDraft';
-import { useScrollIntoView } from './useScrollIntoView';
 
 /** Creates a hold or edits one, depending on the draft's mode. */
 export function CaptureScreen({ route }: StackScreenProps<'Capture'>): ReactElement {
@@ -53,6 +54,7 @@ function CaptureForm({ wasDeferred }: { wasDeferred: boolean }): ReactElement {
   const { autoFocusedField, titleRef, linkRef, priceRef, noteRef } = useFieldFocus(isSheetVisible);
   const { errors, saveDraft } = useSaveDraft({ titleRef, linkRef, priceRef, noteRef });
   const { scrollViewRef, onViewportLayout, onSectionLayout } = useScrollIntoView(isPriceFocused);
+  useAutofillRetry();
 
   return (
     <SheetListenerContext value={setIsSheetVisible}>

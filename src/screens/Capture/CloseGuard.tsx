@@ -6,6 +6,7 @@ import { hasUnsavedChanges } from '../../domain/draft/changeDraft';
 import { useAction } from '../../libs/hooks/useAction';
 import { useAppStore } from '../../libs/hooks/useAppStore';
 import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
+import { hasUnstoredInput } from '../../navigation/hasUnstoredInput';
 import { useDraftEditor } from './useDraftEditor';
 
 /** Keeps Capture open until its draft is saved, deferred or discarded, and then leaves it. */
@@ -33,7 +34,7 @@ export function CloseGuard(): ReactElement {
       // With `target`, this screen is removed even when another one has opened above it.
       navigation.dispatch(state => ({ ...StackActions.pop(), target: state.key }));
     }
-    if (hasCreatedHold) {
+    if (hasCreatedHold && !navigation.getState()?.routes.some(hasUnstoredInput)) {
       navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     }
   }, [navigation, isFinished, hasCreatedHold]);

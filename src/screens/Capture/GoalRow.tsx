@@ -14,6 +14,7 @@ import { canAddGoal } from '../../domain/tier/tierRules';
 import { formatGoalName } from '../../libs/format/formatNames';
 import { useAppData, useAppStore } from '../../libs/hooks/useAppStore';
 import { useFormatter } from '../../libs/hooks/useFormatter';
+import { useSheetDismissal } from '../../libs/hooks/useSheetDismissal';
 import { useSheetVisibility } from '../../libs/hooks/useSheetVisibility';
 
 interface GoalRowProps {
@@ -28,6 +29,7 @@ export function GoalRow({ goals, selectedGoal, onChange }: GoalRowProps): ReactE
   const { formatPercent } = useFormatter();
   const canCreateGoal = useAppData(canAddGoal);
   const { openSheet, sheetProps } = useSheetVisibility();
+  const { closeSheetAndRun, onDismissed } = useSheetDismissal(sheetProps.onClose);
   useGoalCreationListener(onChange);
 
   function selectGoal(goalId: string | null): void {
@@ -43,7 +45,7 @@ export function GoalRow({ goals, selectedGoal, onChange }: GoalRowProps): ReactE
         value={selectedGoal === null ? t('goal.none') : formatGoalName(selectedGoal)}
         onPress={openSheet}
       />
-      <Sheet title={t('goal.label')} {...sheetProps}>
+      <Sheet title={t('goal.label')} onDismissed={onDismissed} {...sheetProps}>
         <AppText color="textMuted">{t('goal.explanation')}</AppText>
         <RowGroup>
           {goals.map(goal => (
@@ -66,7 +68,7 @@ export function GoalRow({ goals, selectedGoal, onChange }: GoalRowProps): ReactE
             label={t('goal.create')}
             icon="add"
             variant="secondary"
-            onPress={() => navigation.navigate('GoalForm')}
+            onPress={() => closeSheetAndRun(() => navigation.navigate('GoalForm'))}
           />
         )}
       </Sheet>

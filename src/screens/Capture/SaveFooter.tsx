@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { CooldownEndText } from '../../components/CooldownEndText';
-import { DoubleTapBlocker } from '../../components/DoubleTapBlocker';
 import { FieldError } from '../../components/FieldError';
 import { ScreenFooter } from '../../components/Screen';
 import { getDraftCooldownHours } from '../../domain/draft/getDraftCooldownHours';
@@ -20,7 +18,6 @@ export function SaveFooter({ onSave }: SaveFooterProps): ReactElement {
   const { draft } = useDraftEditor();
   const hold = useHold(draft.id);
   const cooldownHours = useAppData(data => getDraftCooldownHours(draft, data));
-  const isFocused = useIsFocused();
   const isNewHold = draft.mode === 'create';
   const canSave = isNewHold || (hold !== null && isActiveHold(hold));
   return (
@@ -30,8 +27,6 @@ export function SaveFooter({ onSave }: SaveFooterProps): ReactElement {
         <CooldownEndText cooldownHours={cooldownHours} startMs={hold?.cooldownStartedAt} />
       )}
       <Button label={t('common:actions.save')} isDisabled={!canSave} onPress={onSave} />
-      {/* Save appears where the previous screen had "+" or its own Save. */}
-      {isFocused && <DoubleTapBlocker />}
     </ScreenFooter>
   );
 }

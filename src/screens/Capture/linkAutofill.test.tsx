@@ -78,6 +78,16 @@ test('makes no request and focuses the title when "Fill in details from links" i
   expect(device.getState().requestedUrls).toEqual([]);
 });
 
+test('reads the link when the connection returns, and keeps what was typed offline', async () => {
+  const { controls } = await renderAppWithShops({ device: { isOnline: false } });
+  await sharePayload(controls, { url: lamp.url });
+  await fillField('Title', 'My lamp');
+
+  await simulateEvent(() => controls.setNetworkStatus('online'));
+
+  expect(getFormValues()).toEqual({ title: 'My lamp', price: '39.00', link: lamp.url });
+});
+
 describe('the status', () => {
   test.each([
     ['Price from the page', SAMPLE_SHARES.Product, true, []],
@@ -85,8 +95,9 @@ describe('the status', () => {
     ['Check this price', SAMPLE_SHARES['Uncertain price'], true, []],
     ['Check this price', { text: 'Lampa 399 kr https://lights.example/gone' }, true, []],
     ['No price found. Type it in', SAMPLE_SHARES['No price'], true, ['Price']],
-    ['No price found. Type it in', { url: 'https://lights.example/gone' }, true, ['Price']],
-    ['You’re offline. Type the price', SAMPLE_SHARES.Product, false, ['Price']],
+    ['Couldn’t read the page. Type it in', { url: 'https://a.example/gone' }, true, ['Title']],
+    ['Couldn’t read the page. Type it in', { text: 'Lamp https://a.example/x' }, true, ['Price']],
+    ['You’re offline. Type it in', { url: lamp.url }, false, ['Title']],
   ])('"%s" is shown and announced for %j', async (status, payload, isOnline, focusedLabels) => {
     const { controls } = await renderAppWithShops({ device: { isOnline } });
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import { getUnreadLink } from '../../domain/draft/autofill';
+import { getPendingAutofillUrl } from '../../domain/draft/autofill';
 import { isFieldTouched } from '../../domain/draft/changeDraft';
 import type { HoldDraft } from '../../domain/draft/holdDraft';
 import type { Settings } from '../../domain/settings/settings';
@@ -33,16 +33,18 @@ export function useFieldFocus(isSheetVisible: boolean): FieldFocus {
   const priceRef = useRef<TextInput>(null);
   const noteRef = useRef<Focusable>(null);
 
-  const focusMissingPrice = useEffectEvent(() => {
+  const focusMissingField = useEffectEvent(() => {
     const isFormOnTop = lifecycle === 'open' && navigation.isFocused() && !isSheetVisible;
     const isTypingTitle = isFieldTouched(draft, 'title') && titleRef.current?.isFocused();
-    if (draft.priceText === '' && isFormOnTop && !isTypingTitle) {
-      priceRef.current?.focus();
+    const field = getFirstMissingField(draft);
+    if (field !== null && isFormOnTop && !isTypingTitle && !priceRef.current?.isFocused()) {
+      const inputRef = field === 'title' ? titleRef : priceRef;
+      inputRef.current?.focus();
     }
   });
   useEffect(() => {
     if (pageStatus !== 'idle' && pageStatus !== 'loading') {
-      focusMissingPrice();
+      focusMissingField();
     }
   }, [pageStatus]);
 
@@ -60,9 +62,10 @@ export function useFieldFocus(isSheetVisible: boolean): FieldFocus {
 
 /** The keyboard stays closed when a page may fill the form. */
 function getAutoFocusedField(draft: HoldDraft, settings: Settings): RequiredField | null {
-  if (getUnreadLink(draft, settings) !== null) {
-    return null;
-  }
+  return getPendingAutofillUrl(draft, settings) === null ? getFirstMissingField(draft) : null;
+}
+
+function getFirstMissingField(draft: HoldDraft): RequiredField | null {
   if (draft.title === '') {
     return 'title';
   }

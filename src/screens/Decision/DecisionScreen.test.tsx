@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { buildGoal, buildReadyHold, buildSkippedHold } from '../../../test/support/builders';
 import { renderApp, simulateEvent } from '../../../test/support/renderApp';
 import { pressButton } from '../../../test/support/userActions';
+import { DAY_MS } from '../../domain/time/duration';
 
 async function renderDecision(options = {}) {
   const app = await renderApp({ holds: [buildReadyHold()], ...options });
@@ -155,3 +156,16 @@ test('completes a failed skip on Retry', async () => {
 
   expect(screen.getByLabelText('Money Saved: $39.00')).toBeVisible();
 });
+
+test.each([0, 1])(
+  'closes without a confirmation when the clock is set back, with %i earlier extensions',
+  async extensionsUsed => {
+    const { controls } = await renderDecision({ holds: [buildReadyHold({ extensionsUsed })] });
+
+    await simulateEvent(() => controls.advanceClock(-2 * DAY_MS));
+    await simulateEvent(() => controls.emitAppStateChange('active'));
+
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+    expect(screen.getByRole('button', { name: /^Desk lamp.*left$/ })).toBeOnTheScreen();
+  },
+);

@@ -5,16 +5,17 @@ import { DoubleTapBlocker } from '../../components/DoubleTapBlocker';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { listHoldsByStatus } from '../../domain/hold/holdStatus';
-import { useAppData, useHold } from '../../libs/hooks/useAppStore';
+import { useAppData } from '../../libs/hooks/useAppStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DecisionConfirmation } from './DecisionConfirmation';
 import { DecisionQuestion } from './DecisionQuestion';
+import { useDecisionHold } from './useDecisionHold';
 
-/** Asks about the current hold while it is ready, and confirms whatever it became afterwards. */
+/** Asks about the current hold while it is ready, and then confirms the choice. */
 export function DecisionScreen({ navigation, route }: StackScreenProps<'Decision'>): ReactElement {
   const { t } = useTranslation('decision');
   const { holdId } = route.params;
-  const hold = useHold(holdId);
+  const hold = useDecisionHold(holdId);
   const holds = useAppData(data => data.holds);
   const isFocused = useIsFocused();
   const [position, setPosition] = useState(1);
@@ -35,10 +36,10 @@ export function DecisionScreen({ navigation, route }: StackScreenProps<'Decision
     showNextHold();
   }
 
-  const handleDeletion = useEffectEvent(showNextHold);
+  const handleMissingHold = useEffectEvent(showNextHold);
   useEffect(() => {
     if (hold === null && isFocused) {
-      handleDeletion();
+      handleMissingHold();
     }
   }, [hold, isFocused]);
 

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
@@ -20,6 +20,8 @@ interface EmojiPickerProps {
   isInvalid: boolean;
   inputRef: Ref<TextInput>;
   onChangeText: (text: string) => void;
+  onFieldFocusChange: (isFocused: boolean) => void;
+  onFieldLayout: (event: LayoutChangeEvent) => void;
 }
 
 export function EmojiPicker({
@@ -27,6 +29,8 @@ export function EmojiPicker({
   isInvalid,
   inputRef,
   onChangeText,
+  onFieldFocusChange,
+  onFieldLayout,
 }: EmojiPickerProps): ReactElement {
   const { t } = useTranslation('goals');
   return (
@@ -48,18 +52,24 @@ export function EmojiPicker({
           </View>
         ))}
       </View>
-      <TextField
-        ref={inputRef}
-        label={t('form.emoji.custom')}
-        placeholder={t('form.emoji.placeholder')}
-        value={text}
-        // A typed emoji replaces the current one, so the field briefly holds both.
-        maxLength={2 * MAX_GOAL_EMOJI_LENGTH}
-        onChangeText={typedText => onChangeText(findTrailingEmoji(typedText) ?? typedText)}
-        selectTextOnFocus
-        returnKeyType="done"
-        error={isInvalid ? t('form.emoji.invalid') : undefined}
-      />
+      <View
+        onLayout={onFieldLayout}
+        onFocus={() => onFieldFocusChange(true)}
+        onBlur={() => onFieldFocusChange(false)}
+      >
+        <TextField
+          ref={inputRef}
+          label={t('form.emoji.custom')}
+          placeholder={t('form.emoji.placeholder')}
+          value={text}
+          // A typed emoji replaces the current one, so the field briefly holds both.
+          maxLength={2 * MAX_GOAL_EMOJI_LENGTH}
+          onChangeText={typedText => onChangeText(findTrailingEmoji(typedText) ?? typedText)}
+          selectTextOnFocus
+          returnKeyType="done"
+          error={isInvalid ? t('form.emoji.invalid') : undefined}
+        />
+      </View>
     </>
   );
 }

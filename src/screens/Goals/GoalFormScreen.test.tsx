@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { buildGoal, buildSkippedHold } from '../../../test/support/builders';
+import { buildGoal, buildReadyHold, buildSkippedHold } from '../../../test/support/builders';
 import { submitGoalForm } from '../../../test/support/plusActions';
 import { renderApp } from '../../../test/support/renderApp';
 import {
+  decideHold,
   fillField,
   fillNewHold,
   openTab,
@@ -161,5 +162,32 @@ describe('closing', () => {
     await pressButton('Discard');
 
     expect(screen.getByText('What would you rather have?')).toBeOnTheScreen();
+  });
+});
+
+describe('the switch for items already on hold', () => {
+  test('is on by default, so a later skip credits the new goal', async () => {
+    const { store } = await renderNewGoalForm({ holds: [buildReadyHold()] });
+    await submitGoalForm('Trip', '100');
+
+    await openTab('Home');
+    await decideHold('Desk lamp', 'Skip it');
+
+    expect(store.getData().goals).toMatchObject([{ creditedMinor: 3900 }]);
+  });
+
+  test('leaves the holds without a goal when it is off', async () => {
+    const { store } = await renderNewGoalForm({ holds: [buildReadyHold()] });
+
+    await pressControl('switch', 'Count 1 item already on hold');
+    await submitGoalForm('Trip', '100');
+
+    expect(store.getData()).toMatchObject({ goals: [{ name: 'Trip' }], holds: [{ goalId: null }] });
+  });
+
+  test('is absent when the holds are in another currency', async () => {
+    await renderNewGoalForm({ holds: [buildReadyHold({ currency: 'EUR' })] });
+
+    expect(screen.queryByRole('switch')).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,9 +9,12 @@ import { MAX_GOAL_NAME_LENGTH } from '../../domain/goal/goal';
 import type { GoalFormErrors } from '../../domain/goal/goalForm';
 import { collapseWhitespace } from '../../domain/text/collapseWhitespace';
 import { useGoal } from '../../libs/hooks/useAppStore';
+import { useScrollIntoView } from '../../libs/hooks/useScrollIntoView';
 import type { StackScreenProps } from '../../navigation/routes';
+import { AssignHoldsSwitch } from './AssignHoldsSwitch';
 import { EmojiPicker } from './EmojiPicker';
 import { GoalFormGuard } from './GoalFormGuard';
+import { QueuedShareNotice } from './QueuedShareNotice';
 import { TargetSection } from './TargetSection';
 import { useGoalForm } from './useGoalForm';
 
@@ -20,6 +23,8 @@ export function GoalFormScreen({ route }: StackScreenProps<'GoalForm'>): ReactEl
   const nameRef = useRef<TextInput>(null);
   const targetRef = useRef<TextInput>(null);
   const emojiRef = useRef<TextInput>(null);
+  const [isEmojiFocused, setIsEmojiFocused] = useState(false);
+  const { scrollViewRef, onViewportLayout, onSectionLayout } = useScrollIntoView(isEmojiFocused);
 
   function focusFirstInvalidInput({ name, target }: GoalFormErrors): void {
     if (name) {
@@ -37,7 +42,13 @@ export function GoalFormScreen({ route }: StackScreenProps<'GoalForm'>): ReactEl
   return (
     <Screen>
       <ScreenHeader dismissal="close" title={t(`form.title.${mode}`)} />
-      <ScreenBody keyboardDismissMode="interactive" contentContainerStyle={styles.body}>
+      <ScreenBody
+        ref={scrollViewRef}
+        onLayout={onViewportLayout}
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.body}
+      >
+        <QueuedShareNotice />
         <TextField
           ref={nameRef}
           label={t('form.name.label')}
@@ -51,11 +62,14 @@ export function GoalFormScreen({ route }: StackScreenProps<'GoalForm'>): ReactEl
           error={errors.name && t(`common:nameErrors.${errors.name}`, nameLengths)}
         />
         <TargetSection form={form} inputRef={targetRef} />
+        {mode === 'create' && <AssignHoldsSwitch form={form} />}
         <EmojiPicker
           text={values.emojiText}
           isInvalid={errors.emoji !== undefined}
           inputRef={emojiRef}
           onChangeText={emojiText => changeValues({ emojiText })}
+          onFieldFocusChange={setIsEmojiFocused}
+          onFieldLayout={onSectionLayout}
         />
       </ScreenBody>
       <ScreenFooter>

@@ -21,6 +21,8 @@ export interface GoalForm {
   errors: GoalFormErrors;
   hasChanges: boolean;
   isSaved: boolean;
+  shouldAssignHolds: boolean;
+  setShouldAssignHolds: (shouldAssignHolds: boolean) => void;
   changeValues: (changes: Partial<GoalFormValues>) => void;
   saveGoal: () => void;
 }
@@ -41,6 +43,7 @@ export function useGoalForm(
       : createEditGoalForm(editedGoal, locale),
   );
   const [values, setValues] = useState(initialValues);
+  const [shouldAssignHolds, setShouldAssignHolds] = useState(true);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
   const validation = validateGoalForm(values, locale);
@@ -52,7 +55,12 @@ export function useGoalForm(
       return;
     }
     const change = await (mode === 'create'
-      ? actions.createGoal({ ...validation.value, id, currency: values.currency })
+      ? actions.createGoal({
+          ...validation.value,
+          id,
+          currency: values.currency,
+          shouldAssignHolds,
+        })
       : actions.editGoal(id, validation.value));
     if (change.ok) {
       setIsSaved(true);
@@ -67,6 +75,8 @@ export function useGoalForm(
     errors: hasSubmitted && !validation.ok ? validation.error : {},
     hasChanges: !shallow(values, initialValues),
     isSaved,
+    shouldAssignHolds,
+    setShouldAssignHolds,
     changeValues: changes => setValues(current => ({ ...current, ...changes })),
     saveGoal: () => submitForm(() => openPaywall('goalLimit', submitForm)),
   };

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { DoubleTapBlocker } from '../../components/DoubleTapBlocker';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
@@ -27,6 +28,7 @@ export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>):
   const { t } = useTranslation(['history', 'common']);
   const holds = useAppData(data => data.holds);
   const days = useMemo(() => groupHistoryByDay(holds), [holds]);
+  const decisionCount = days.reduce((count, day) => count + day.holds.length, 0);
   const categoryFilter = route.params?.categoryFilter;
   return (
     <Screen extendsToBottom>
@@ -44,6 +46,8 @@ export function HistoryScreen({ navigation, route }: TabScreenProps<'History'>):
           onRemoveCategoryFilter={() => navigation.setParams({ categoryFilter: undefined })}
         />
       )}
+      {/* Undo removes its row, which moves the next row's Undo to the same position. */}
+      <DoubleTapBlocker key={decisionCount} />
     </Screen>
   );
 }

@@ -79,6 +79,7 @@ test('gives the price chart a text equivalent', async () => {
 
 test.each([
   [{ lastCheckedPrice: 3900 }, 'Checked 2h ago'],
+  [{ lastCheckedPrice: 3900, priceCheckFailureCount: 1 }, 'Last tried 2h ago'],
   [{ lastCheckedAt: null }, /^Not checked yet/],
   [{ priceCheckFailureCount: 2 }, /^No price found so far/],
   [{ priceCheckFailureCount: 3 }, 'Can’t read price from this page'],

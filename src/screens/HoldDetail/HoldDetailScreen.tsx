@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BottomInset } from '../../components/BottomInset';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DoubleTapBlocker } from '../../components/DoubleTapBlocker';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -80,6 +81,8 @@ function HoldDetail({ hold }: { hold: Hold }): ReactElement {
         ]}
         {...deletionSheet.sheetProps}
       />
+      {/* Undo changes the footer's buttons. */}
+      <DoubleTapBlocker key={hold.decidedAt} />
     </Screen>
   );
 }

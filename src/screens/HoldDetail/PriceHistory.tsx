@@ -23,6 +23,7 @@ export function PriceHistory({ hold }: { hold: Hold }): ReactElement | null {
     return null;
   }
   const noticeName = getNoticeName(hold);
+  const checkOutcome = hold.priceCheckFailureCount === 0 ? 'checked' : 'checkFailed';
   return (
     <View>
       <SectionHeader
@@ -30,7 +31,7 @@ export function PriceHistory({ hold }: { hold: Hold }): ReactElement | null {
         detail={
           lastCheckedAt === null
             ? undefined
-            : t('price.checked', { elapsed: formatElapsedTime(nowMs - lastCheckedAt) })
+            : t(`price.${checkOutcome}`, { elapsed: formatElapsedTime(nowMs - lastCheckedAt) })
         }
       />
       <View style={styles.content}>

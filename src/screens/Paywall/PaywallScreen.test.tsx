@@ -193,6 +193,18 @@ describe('purchase', () => {
 });
 
 describe('restore', () => {
+  test('labels its progress indicator for screen readers', async () => {
+    const { device } = await renderPaywall();
+    device.setState({ billingOutcome: 'noResponse' });
+
+    await pressButton('Restore');
+
+    expect(screen.getByLabelText('Restoring purchases').props).toMatchObject({
+      accessible: true,
+      accessibilityLabel: 'Restoring purchases',
+    });
+  });
+
   test('says when there is nothing to restore', async () => {
     await renderPaywall();
 

@@ -36,7 +36,12 @@ export function PlusOffer({ reason }: { reason: PaywallReason }): ReactElement {
 
   const restoreControl =
     activeRequest === 'restore' ? (
-      <ActivityIndicator aria-label={t('restoring')} color={colors.accent} style={styles.spinner} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('restoring')}
+        color={colors.accent}
+        style={styles.spinner}
+      />
     ) : (
       <TextButton label={t('restore')} color="textMuted" onPress={checkout.restorePurchases} />
     );

@@ -77,7 +77,6 @@ describe('holds', () => {
 
     await pressButton('Default wait, 72 hours');
     await pressControl('radio', '7 days');
-    await pressButton('Done');
 
     expect(store.getData().settings.defaultCooldownHours).toBe(168);
   });

@@ -1,6 +1,7 @@
 import { buildGoal, buildHold, buildSkippedHold, NOW_MS } from '../../../test/support/builders';
 import { createLoadedStore } from '../../../test/support/testEnvironment';
 import { sumSavings } from '../../domain/hold/savings';
+import { findById } from '../../domain/records';
 
 const NEW_GOAL = { id: 'bike', name: 'Bike', emoji: '🚲', targetMinor: 85_000, currency: 'EUR' };
 const GOAL_LIMIT = { ok: false, error: 'goalLimit' };
@@ -26,6 +27,30 @@ describe('createGoal', () => {
     await Promise.all([actions.createGoal(NEW_GOAL), actions.createGoal(NEW_GOAL)]);
 
     expect(store.getData().goals).toHaveLength(1);
+  });
+
+  test('assigns the goal only to active holds in its currency that have no goal', async () => {
+    const holds = [
+      buildHold({ currency: 'EUR' }),
+      buildHold({ currency: 'EUR', goalId: trip.id }),
+      buildHold({ currency: 'USD' }),
+      buildSkippedHold({ currency: 'EUR' }),
+    ];
+    const { actions, restart } = await createLoadedStore({
+      holds,
+      goals: [trip],
+      settings: { isPlus: true },
+    });
+
+    await actions.createGoal({ ...NEW_GOAL, shouldAssignHolds: true });
+
+    const storedHolds = (await restart()).store.getData().holds;
+    expect(holds.map(({ id }) => findById(storedHolds, id).goalId)).toEqual([
+      'bike',
+      trip.id,
+      null,
+      null,
+    ]);
   });
 
   test('refuses a second goal on free', async () => {

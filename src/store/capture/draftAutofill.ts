@@ -1,4 +1,8 @@
-import { applyExtractedProduct, getUnreadLink, resetAutofill } from '../../domain/draft/autofill';
+import {
+  applyExtractedProduct,
+  getPendingAutofillUrl,
+  resetAutofill,
+} from '../../domain/draft/autofill';
 import { parseLink } from '../../domain/link/parseLink';
 import { extractProduct } from '../../domain/productPage/extractProduct';
 import { findById } from '../../domain/records';
@@ -13,7 +17,7 @@ import type { DraftState } from './draftState';
 export async function fillFromLink(context: StoreContext, draftState: DraftState): Promise<void> {
   const { settings } = context.getData();
   const { draft: initialDraft, pageStatus, lifecycle } = draftState.getState();
-  const url = getUnreadLink(initialDraft, settings);
+  const url = getPendingAutofillUrl(initialDraft, settings);
   if (url === null || pageStatus === 'loading' || lifecycle === 'closed') {
     return;
   }

@@ -18,7 +18,8 @@ export const capture = {
     share: 'Price from the share',
     uncertain: 'Check this price',
     noPrice: 'No price found. Type it in',
-    offline: 'You’re offline. Type the price',
+    unreadable: 'Couldn’t read the page. Type it in',
+    offline: 'You’re offline. Type it in',
   },
   duplicate: {
     active: 'This is already on hold.',

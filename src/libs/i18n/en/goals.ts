@@ -54,6 +54,14 @@ export const goals = {
         edit: 'This goal counts skips in {{currency}}.',
       },
     },
+    assignHolds: {
+      label_one: 'Count {{count}} item already on hold',
+      label_other: 'Count {{count}} items already on hold',
+      description_one: 'Skipping it adds {{amount}}.',
+      description_other: 'Skipping them adds {{amount}}.',
+    },
+    queuedShares_one: 'An item you shared is waiting for you.',
+    queuedShares_other: '{{count}} items you shared are waiting for you.',
     emoji: {
       label: 'Emoji',
       none: 'No emoji',

@@ -15,6 +15,7 @@ export const holdDetail = {
     title: 'Price history',
     alert: 'Price-drop alert',
     locked: 'Follow it while you wait',
+    checkFailed: 'Last tried {{elapsed}}',
     checked: 'Checked {{elapsed}}',
     notChecked: 'Not checked yet. We look at the page up to twice a day.',
     alertOff: 'Turn on the alert to follow this price.',
