@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildBoughtHold,
   buildHold,
@@ -46,8 +46,10 @@ test.each([
   ['Bought', ['Café chair']],
 ])('lists the right entries under %s', async (tabName, expectedTitles) => {
   await renderHistory();
+  // A row's caption can have the same text as a tab.
+  const [tab] = screen.getAllByText(tabName);
 
-  await openTab(tabName);
+  await simulateEvent(() => fireEvent.press(tab));
 
   expect(listRowTitles()).toEqual(expectedTitles);
 });

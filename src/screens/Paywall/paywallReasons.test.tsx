@@ -131,13 +131,13 @@ test('a price alert turns on after the purchase', async () => {
 test('Analytics is unlocked after the purchase', async () => {
   await renderApp();
   await openTab('Analytics');
-  await pressButton(/Plus/);
+  await pressButton('Unlock with Plus');
   expect(screen.getByText(/^See how your savings grow, and when/)).toBeOnTheScreen();
 
   await purchasePlus();
 
   expect(screen.getByRole('heading', { name: 'Analytics' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Plus/ })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Unlock with Plus' })).not.toBeOnTheScreen();
 });
 
 test('the ad slot is gone after the purchase', async () => {
