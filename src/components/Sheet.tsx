@@ -8,6 +8,7 @@ import { useAnimatedValue } from '../libs/hooks/useAnimatedValue';
 import { SCREEN_MARGIN, TRANSITION_DURATION_MS, useColors } from '../libs/theme';
 import { ActionFailureProvider } from './ActionFailureProvider';
 import { AppText } from './AppText';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { IconButton } from './IconButton';
 
 const SLIDE_DISTANCE = 160;
@@ -111,6 +112,7 @@ function SheetPanel({
           </ScrollView>
         )}
       </Animated.View>
+      <DoubleTapBlocker />
     </KeyboardAvoidingView>
   );
 }

@@ -1,10 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
-import { DoubleTapBlocker } from '../components/DoubleTapBlocker';
 import { Icon } from '../components/Icon';
 import { PlusBadge } from '../components/PlusBadge';
 import { TAB_ROLE } from '../components/tabRole';
@@ -26,7 +24,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const colors = useColors();
   const openCapture = useOpenCapture();
-  const isFocused = useIsFocused();
 
   const tabs = state.routes.map((route, index) => (
     <TabButton
@@ -53,8 +50,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         </View>
       </Touchable>
       {tabs.slice(2)}
-      {/* The bar appears where the closing screen had its main button. */}
-      {isFocused && <DoubleTapBlocker />}
     </View>
   );
 }

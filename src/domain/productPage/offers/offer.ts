@@ -4,7 +4,7 @@ export interface PriceCandidate extends ParsedPrice {
   confidence: 'high' | 'low';
 }
 
-/** One variant or one seller's offer, as any source states it. */
+/** One variant or one seller's offer, in the form that all sources share. */
 export interface Offer {
   price: PriceCandidate | null;
   isAvailable: boolean;
