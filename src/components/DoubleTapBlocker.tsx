@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Longer than a double tap, and about as long as a screen transition. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
+/** Covers a slow double tap. Most of it passes during the screen transition. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Absorbs touches just after it mounts, so a double tap cannot reach the button that appears next. */
 export function DoubleTapBlocker(): ReactElement | null {
